@@ -1,0 +1,33 @@
+export type Unsubscribe = () => void;
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface PickedImage {
+  /** A local address for the preview. */
+  uri: string;
+  jpegBytes: ArrayBuffer;
+}
+
+/** What the app needs from the device. The phone and the browser each implement it. */
+export interface Platform {
+  storage: KeyValueStore;
+  /** The keychain or keystore on a phone. Keys may hold only letters, digits, `.`, `-` and `_`. */
+  secrets: KeyValueStore;
+  /** Calls `listener` with the current state as soon as it is known, then on each change. */
+  watchNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Calls `listener` on each change. The app starts in the foreground. */
+  watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Returns the ISO 639 code of the device's first language, such as `ja`. */
+  getLanguageCode(): string | null;
+  createUuid(): string;
+  /** Returns a square JPEG of at most `size` pixels a side, or null if the member cancels. */
+  pickSquareImage(size: number): Promise<PickedImage | null>;
+  /** Gives a light haptic tick where the device has one. */
+  playSelectionFeedback(): void;
+  /** Tells assistive technology and font selection which language the app shows. */
+  setContentLanguage(locale: string): void;
+}

@@ -1,0 +1,15 @@
+import type { Endpoint } from './core/endpoint';
+import { authEndpoints } from './features/auth';
+import { experienceEndpoints } from './features/experiences';
+import { profileEndpoints } from './features/profiles';
+import { replyEndpoints } from './features/replies';
+import { systemEndpoints } from './features/system';
+
+/** Every endpoint, by operation id. The server refuses to register one that is not listed. */
+export const allEndpoints: Record<string, Endpoint> = {
+  ...authEndpoints,
+  ...experienceEndpoints,
+  ...profileEndpoints,
+  ...replyEndpoints,
+  ...systemEndpoints,
+};

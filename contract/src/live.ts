@@ -1,0 +1,35 @@
+import type { FeedFilterFields, ReactionCounts } from './features/experiences';
+
+export const LIVE_PATH = '/live';
+export const MAX_WATCHED_IDS = 200;
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+
+export const CLOSE_CODES = {
+  /** The token is invalid, expired or revoked. Reconnecting with it is pointless. */
+  unauthorized: 4401,
+  /** The client sent a malformed message, too many messages, or no `auth` message in time. */
+  policyViolation: 1008,
+  /** The server cannot deliver events now. The client reconnects and refetches. */
+  tryAgainLater: 1013,
+} as const;
+
+export type ClientMessage =
+  | { type: 'auth'; token: string }
+  /** Replaces the set of content ids that the socket watches. */
+  | { type: 'watch'; ids: string[] }
+  | { type: 'ping' };
+
+/** Events carry ids, counts, versions and filter fields, and never a member's text. */
+export type LiveEvent =
+  | ({ type: 'experienceCreated'; id: string } & FeedFilterFields)
+  | { type: 'contentChanged'; id: string; version: number }
+  | { type: 'contentRemoved'; id: string; version: number }
+  | { type: 'repliesChanged'; id: string; replyVersion: number; replyCount: number }
+  | {
+      type: 'reactionsChanged';
+      id: string;
+      reactionVersion: number;
+      reactionCounts: ReactionCounts;
+    };
+
+export type ServerMessage = { type: 'ready' } | { type: 'pong' } | LiveEvent;
