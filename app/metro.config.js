@@ -1,0 +1,23 @@
+const { getConfig } = require('expo/config');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const buildSettings = getConfig(__dirname, { skipPlugins: true }).exp.extra;
+
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+config.resolver.sourceExts.push('po');
+
+// Babel inlines the app config into web bundles, but Metro's cache key does not include it.
+config.cacheVersion = JSON.stringify(buildSettings);
+
+// EAS, Gradle, Xcode and `expo export` all bundle through Metro, so this check covers each of them.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entryPoints, options, getDependenciesOf) => {
+  const isPhoneRelease = !options.dev && options.platform !== 'web';
+  if (isPhoneRelease && !buildSettings.serverUrl?.startsWith('https://')) {
+    throw new Error('SERVER_URL must be set to an https URL for a phone release build.');
+  }
+  return getTransformOptions(entryPoints, options, getDependenciesOf);
+};
+
+module.exports = config;

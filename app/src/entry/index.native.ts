@@ -1,0 +1,7 @@
+import '../platform/phone/intl-polyfills';
+import { registerRootComponent } from 'expo';
+import { getPhoneConfig } from '../platform/phone/config';
+import { phonePlatform } from '../platform/phone/phone-platform';
+import { createApp } from '../shell/create-app';
+
+registerRootComponent(createApp(getPhoneConfig(), phonePlatform));

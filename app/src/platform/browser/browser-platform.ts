@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { watchForeground } from '../common/foreground';
+import { getLanguageCode } from '../common/language';
+import { pickSquareImage } from '../common/square-image';
+import type { Platform } from '../platform';
+import { watchNetwork } from './network';
+import { createUuid } from './uuid';
+
+export const browserPlatform: Platform = {
+  storage: AsyncStorage,
+  // A browser has no keychain. The content security policy keeps other scripts off localStorage.
+  secrets: AsyncStorage,
+  watchNetwork,
+  watchForeground,
+  getLanguageCode,
+  createUuid,
+  pickSquareImage,
+  playSelectionFeedback() {
+    // Browsers have no selection haptic.
+  },
+  setContentLanguage(locale) {
+    document.documentElement.lang = locale;
+  },
+};

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { selectionAsync } from 'expo-haptics';
+import { watchForeground } from '../common/foreground';
+import { getLanguageCode } from '../common/language';
+import { pickSquareImage } from '../common/square-image';
+import type { Platform } from '../platform';
+import { watchNetwork } from './network';
+import { secrets } from './secrets';
+
+export const phonePlatform: Platform = {
+  // AsyncStorage excludes itself from iCloud backups, and `app.config.ts` disables Android's.
+  storage: AsyncStorage,
+  secrets,
+  watchNetwork,
+  watchForeground,
+  getLanguageCode,
+  createUuid: randomUUID,
+  pickSquareImage,
+  playSelectionFeedback() {
+    void selectionAsync();
+  },
+  setContentLanguage() {
+    // iOS and Android take the language from the system's per-app setting.
+  },
+};
