@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -7,8 +8,10 @@ const buildSettings = getConfig(__dirname, { skipPlugins: true }).exp.extra;
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 config.resolver.sourceExts.push('po');
 
-// Babel inlines the app config into web bundles, but Metro's cache key does not include it.
-config.cacheVersion = JSON.stringify(buildSettings);
+// Metro's cache key includes neither the settings that Babel inlines into web bundles nor, with
+// Lingui's transformer, the Babel config.
+const babelConfigSource = readFileSync(require.resolve('./babel.config.js'), 'utf8');
+config.cacheVersion = JSON.stringify([buildSettings, babelConfigSource]);
 
 // EAS, Gradle, Xcode and `expo export` all bundle through Metro, so this check covers each of them.
 const { getTransformOptions } = config.transformer;
