@@ -1,20 +1,53 @@
-export type PersonalInfoKind = 'phone' | 'email' | 'url' | 'messagingId';
+import { findEmailAddresses } from './personal-info/email-addresses';
+import { foldForScanning, mapToSourceSpans } from './personal-info/folding';
+import { findMessagingIds } from './personal-info/messaging-ids';
+import { findPhoneNumbers } from './personal-info/phone-numbers';
+import type { Span } from './personal-info/spans';
+import { findUrls } from './personal-info/urls';
 
 export interface PersonalInfoMatch {
-  kind: PersonalInfoKind;
+  kind: 'phone' | 'email' | 'url' | 'messagingId';
   /** The matched substring, exactly as typed. */
   text: string;
 }
 
-const PATTERNS: [PersonalInfoKind, RegExp][] = [
-  ['phone', /\b0\d{1,3}-?\d{3,4}-?\d{4}\b/g],
-  ['email', /[\w.+-]{1,64}@[\w-]{1,63}(?:\.[a-z]{2,10}){1,3}/gi],
-  ['url', /https?:\/\/[!-~]+/gi],
-  ['messagingId', /\bid ?[:：は] ?[\w.-]{4,30}/gi],
+interface Detector {
+  kind: PersonalInfoMatch['kind'];
+  findSpans: (foldedText: string) => Span[];
+}
+
+interface Detection extends Span {
+  kind: PersonalInfoMatch['kind'];
+}
+
+// In order of precedence: an e-mail address also contains a domain and an @name.
+const DETECTORS: Detector[] = [
+  { kind: 'email', findSpans: findEmailAddresses },
+  { kind: 'url', findSpans: findUrls },
+  { kind: 'phone', findSpans: findPhoneNumbers },
+  { kind: 'messagingId', findSpans: findMessagingIds },
 ];
 
+/** Returns non-overlapping detections, sorted by start index. */
+function runDetectors(foldedText: string): Detection[] {
+  const detections: Detection[] = [];
+  const coverage = new Uint8Array(foldedText.length);
+  for (const { kind, findSpans } of DETECTORS) {
+    for (const { start, end } of findSpans(foldedText)) {
+      if (coverage.subarray(start, end).includes(1)) continue;
+      coverage.fill(1, start, end);
+      detections.push({ kind, start, end });
+    }
+  }
+  return detections.sort((first, second) => first.start - second.start);
+}
+
+/** Returns the contact details in `text`, in order of appearance. Runs in linear time. */
 export function findPersonalInfo(text: string): PersonalInfoMatch[] {
-  return PATTERNS.flatMap(([kind, pattern]) =>
-    Array.from(text.matchAll(pattern), (match) => ({ kind, text: match[0] })),
-  );
+  const detections = runDetectors(foldForScanning(text));
+  if (detections.length === 0) return [];
+  return mapToSourceSpans(text, detections).map(({ kind, start, end }) => ({
+    kind,
+    text: text.slice(start, end),
+  }));
 }
