@@ -9,7 +9,12 @@ const MODIFIER_INVISIBLE =
   '\\u034F\\u17B4-\\u17B5\\u180B-\\u180D\\uFE00-\\uFE0F\\u{E0000}-\\u{E01EF}';
 
 const INVISIBLE_PATTERN = new RegExp(`[${MODIFIER_INVISIBLE}]|[${STANDALONE_INVISIBLE}]`, 'gu');
-const TRIMMABLE_PATTERN = new RegExp(`[\\s${STANDALONE_INVISIBLE}]`, 'u');
+const VISIBLE = `(?![${MODIFIER_INVISIBLE}])[^\\s${STANDALONE_INVISIBLE}]`;
+// Matches the part to keep, because a pattern anchored at the end backtracks quadratically.
+const TRIMMED_PATTERN = new RegExp(`${VISIBLE}(?:[^]*${VISIBLE})?[${MODIFIER_INVISIBLE}]*`, 'u');
+// Normalization sorts consecutive combining marks in quadratic time. 30 is the limit of Unicode's
+// stream-safe text format.
+const EXCESS_MARKS_PATTERN = /([\p{M}\uFF9E\uFF9F]{30})[\p{M}\uFF9E\uFF9F]+/gu;
 const KATAKANA_PATTERN = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const EXCERPT_LENGTH = 140;
@@ -20,13 +25,7 @@ export function removeInvisibleCharacters(text: string): string {
 
 /** Removes whitespace and invisible characters from both ends. Returns '' if nothing is visible. */
 export function trimText(text: string): string {
-  if (removeInvisibleCharacters(text).trim() === '') return '';
-  // Index scans, because a regular expression anchored at the end backtracks quadratically.
-  let start = 0;
-  let end = text.length;
-  while (TRIMMABLE_PATTERN.test(text.charAt(start))) start += 1;
-  while (TRIMMABLE_PATTERN.test(text.charAt(end - 1))) end -= 1;
-  return text.slice(start, end);
+  return TRIMMED_PATTERN.exec(text)?.[0] ?? '';
 }
 
 /** Counts the visible grapheme clusters of `text` after trimming. */
@@ -55,10 +54,14 @@ export function createExcerpt(text: string): string {
   return excerpt === line ? line : `${excerpt}…`;
 }
 
+/** Returns `text` in NFKC, without invisible characters. Case and kana are unchanged. */
+export function normalizeText(text: string): string {
+  return removeInvisibleCharacters(text).replace(EXCESS_MARKS_PATTERN, '$1').normalize('NFKC');
+}
+
 /** Returns the key for comparison and search: NFKC, lower case, hiragana, no invisible characters. */
 export function foldText(text: string): string {
-  return removeInvisibleCharacters(text)
-    .normalize('NFKC')
+  return normalizeText(text)
     .toLowerCase()
     .replace(KATAKANA_PATTERN, (katakana) =>
       String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),

@@ -41,6 +41,7 @@ const LANDLINE_DIGITS_PATTERN = /^0[1-9]\d{8}$/;
 const DATE_OR_TIME_PATTERN = /^\d\d\D+\d\d\D+\d{2,4}\D|^0\.\d+[^\d.]/;
 const MASKED_DIGITS_PATTERN = /〇{4}|o{4}/;
 const COUNTRY_PREFIX_PATTERN = /(?:\+|ぷらす|plus)[ (]?$/;
+const LEADING_SYMBOL_PATTERN = /^(?:\+|\(\d+\))/;
 const SIGNED_AMOUNTS_PATTERN = /\d,\d{3}|^1\d\d\D|[→、/]/;
 
 // Excludes the words of an address, because postal codes in Hokkaido start like mobile numbers.
@@ -122,11 +123,18 @@ function findPhoneNumbersInRun(text: string, run: MatchedSpan): PhoneNumber[] {
   return phoneNumbers;
 }
 
+/** Extends `span` over the plus sign of +81 and the opening parenthesis of (03). */
+function includeLeadingSymbol(text: string, { start, end }: Span): Span {
+  const hasLeadingSymbol = LEADING_SYMBOL_PATTERN.test(text.substring(start - 1, end));
+  return { start: hasLeadingSymbol ? start - 1 : start, end };
+}
+
 export function findPhoneNumbers(foldedText: string): Span[] {
   return [
     ...findMatchedSpans(foldedText, DIGIT_RUN_PATTERN)
       .flatMap((run) => findPhoneNumbersInRun(foldedText, run))
-      .filter(({ digits }) => !PUBLIC_HELP_LINES.includes(digits)),
+      .filter(({ digits }) => !PUBLIC_HELP_LINES.includes(digits))
+      .map((phoneNumber) => includeLeadingSymbol(foldedText, phoneNumber)),
     ...findMatchedSpans(foldedText, LAYOUT_PATTERN),
   ];
 }

@@ -15,7 +15,7 @@ const MAX_ID_LENGTH = 64;
 
 const KNOWN_NAME = joinAlternatives(
   // Messaging and dating services.
-  'line|insta(?:gram)?|twitter|tiktok|facebook|kakao(?:talk)?|telegram|discord|skype|whatsapp',
+  'l[i1l]n[e3]|insta(?:gram)?|twitter|tiktok|facebook|kakao(?:talk)?|telegram|discord|skype|whatsapp',
   'wechat|snapchat|signal|threads|bereal|messenger|zoom|facetime|gmail|icloud|e?-?mail|sms|sns',
   'pairs|with|tapple|omiai|tinder|bumble|youbride|marrish|dine|hinge|match',
   // Products, brands and terms that Japanese text spells in Latin letters.

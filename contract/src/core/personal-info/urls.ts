@@ -24,7 +24,7 @@ const HOST = joinAlternatives(
   // t.me/example
   `${HOST_PREFIX}(?:[a-z]{2}|${WORD_TLD})${PATH}`,
   // example.shop, unless it is in the middle of an English sentence
-  `(?<![a-z,'] )(?=[a-z][a-z0-9-]{3})${HOST_PREFIX}${WORD_TLD}(?! [a-z])`,
+  `(?<![a-z,'] |_)(?=[a-z][a-z0-9-]{3})${HOST_PREFIX}${WORD_TLD}(?! [a-z])`,
   // visit example.shop, or my-example1.shop
   `(?:(?<=(?:visit|out|go to|site is|up [ao][tn]|called) )|(?=[a-z]{1,30}[\\d-]))${HOST_PREFIX}${WORD_TLD}`,
   // example dot com
