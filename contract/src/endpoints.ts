@@ -6,10 +6,10 @@ import { replyEndpoints } from './features/replies';
 import { systemEndpoints } from './features/system';
 
 /** Every endpoint, by operation id. The server refuses to register one that is not listed. */
-export const allEndpoints: Record<string, Endpoint> = {
+export const allEndpoints = {
   ...authEndpoints,
   ...experienceEndpoints,
   ...profileEndpoints,
   ...replyEndpoints,
   ...systemEndpoints,
-};
+} satisfies Record<string, Endpoint>;

@@ -24,6 +24,8 @@ export interface Endpoint {
   /** Set if the request body is a file instead of JSON. */
   upload?: { mediaTypes: readonly string[]; maxBytes: number };
   acceptsIdempotencyKey?: boolean;
+  /** Marks a POST that is safe to repeat without a key. Every other method must be. */
+  isIdempotent?: boolean;
 }
 
 export type InputOf<E extends Endpoint> = E extends { input: AnyObjectSchema }

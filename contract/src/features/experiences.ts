@@ -148,6 +148,7 @@ export const experienceEndpoints = {
     path: '/reactions',
     summary: 'Turn one reaction on or off',
     access: 'activeMember',
+    isIdempotent: true,
     input: object({
       experienceId: serialIdSchema.required(),
       kind: string().oneOf(REACTION_KINDS).required(),

@@ -1,0 +1,88 @@
+import { isIP } from 'node:net';
+import { DEFAULT_MAP_STYLE_URL } from '@atobanashi/contract/core/map-style';
+import ipaddr from 'ipaddr.js';
+import { number, object, string, ValidationError, type InferType } from 'yup';
+
+/** A fault that the operator must correct. Entry points print its message without a stack trace. */
+export class SetupError extends Error {}
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+
+function splitList(list: string): string[] {
+  return list.split(/[\s,]+/).filter((item) => item !== '');
+}
+
+function parseProxies(setting: string): string[] {
+  return setting.toLowerCase() === 'none' ? [] : splitList(setting);
+}
+
+function isProxyList(setting: string | undefined): boolean {
+  return parseProxies(setting ?? '').every(
+    (proxy) => isIP(proxy) !== 0 || ipaddr.isValidCIDR(proxy),
+  );
+}
+
+const requiredSetting = string().trim().required('${path} is not set');
+
+// Messages never quote a value, because several settings hold secrets.
+const settingsSchema = object({
+  DATABASE_URL: requiredSetting,
+  SMTP_URL: requiredSetting.test(
+    'url',
+    '${path} must be an smtp:// or smtps:// URL',
+    (url) => !url || (/^smtps?:\/\//.test(url) && URL.canParse(url)),
+  ),
+  MAIL_FROM: requiredSetting.matches(/.@./, '${path} must contain an e-mail address'),
+  JWT_SECRET: requiredSetting.min(32, '${path} must have at least ${min} characters'),
+  TRUST_PROXY: requiredSetting.test(
+    'proxies',
+    '${path} must be "none", or IP addresses or CIDR ranges separated by commas',
+    isProxyList,
+  ),
+  HOST: string().trim().default('127.0.0.1'),
+  PORT: number().typeError('${path} must be a number').integer().min(0).max(65535).default(3000),
+  DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(1).default(10),
+  LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
+  MAP_STYLE_URL: string().trim().default(DEFAULT_MAP_STYLE_URL),
+});
+
+export interface Config {
+  databaseUrl: string;
+  databasePoolSize: number;
+  smtpUrl: string;
+  mailFrom: string;
+  jwtSecret: string;
+  trustedProxies: string[];
+  host: string;
+  port: number;
+  logLevel: string;
+  mapStyleUrl: string;
+}
+
+function validateSettings(environment: NodeJS.ProcessEnv): InferType<typeof settingsSchema> {
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  try {
+    return settingsSchema.validateSync(Object.fromEntries(nonEmptyEntries), { abortEarly: false });
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new SetupError(
+      `Invalid settings:\n${error.errors.map((line) => `  ${line}`).join('\n')}`,
+    );
+  }
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const settings = validateSettings(environment);
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    jwtSecret: settings.JWT_SECRET,
+    trustedProxies: parseProxies(settings.TRUST_PROXY),
+    host: settings.HOST,
+    port: settings.PORT,
+    logLevel: settings.LOG_LEVEL,
+    mapStyleUrl: settings.MAP_STYLE_URL,
+  };
+}

@@ -1,0 +1,72 @@
+import type { ContentKind } from '@atobanashi/contract/core/content';
+import { hasErrorCode } from '@atobanashi/contract/core/errors';
+import { sql } from 'kysely';
+import { isConstraintViolation } from '../database/database';
+import { createNotFoundError } from '../http/errors';
+import type { RouteContext } from '../http/router';
+import { notifyRepliesChanged, type ThreadRow } from './events';
+import { findIdempotentContentId, toIdempotencyColumns, type CreateRequest } from './idempotency';
+import { toTextColumns } from './rows';
+import { isOpenTo } from './visibility';
+
+interface NewChild {
+  kind: ContentKind;
+  parentId: string;
+  /** The kinds that the parent may have. */
+  parentKinds: readonly ContentKind[];
+  body: string;
+}
+
+async function insertChild(
+  context: RouteContext,
+  request: CreateRequest,
+  child: NewChild,
+): Promise<string> {
+  const authorId = request.viewer.id;
+  await context.throttles.replies.consumePoint(authorId);
+  const columns = {
+    kind: child.kind,
+    author_id: authorId,
+    parent_id: child.parentId,
+    created_at: context.clock.now(),
+    ...toTextColumns(child),
+    ...toIdempotencyColumns(request),
+  };
+  // One statement, so that the counter and the row commit together in one round trip. The parent is
+  // locked before the id is drawn, so the ids of a thread ascend in commit order.
+  const { rows } = await sql<ThreadRow & { child_id: string }>`
+    WITH parent AS (
+      UPDATE content SET reply_count = reply_count + 1, reply_version = reply_version + 1
+      WHERE id = ${child.parentId} AND kind = ANY(${child.parentKinds}) AND ${isOpenTo(authorId)}
+      RETURNING id, reply_count, reply_version
+    ), child AS (
+      INSERT INTO content (${sql.join(Object.keys(columns).map((name) => sql.id(name)))})
+      SELECT ${sql.join(Object.values(columns))} FROM parent
+      RETURNING id
+    )
+    SELECT parent.*, child.id AS child_id FROM parent, child
+  `.execute(context.db);
+  const [thread] = rows;
+  if (!thread) throw createNotFoundError();
+  notifyRepliesChanged(context, thread, authorId);
+  return thread.child_id;
+}
+
+/** Inserts a reply or comment and counts it on its parent. Returns its id, also for a repeated request. */
+export async function createChild(
+  context: RouteContext,
+  request: CreateRequest,
+  child: NewChild,
+): Promise<string> {
+  try {
+    return await insertChild(context, request, child);
+  } catch (error) {
+    // Repeats are rare, so the key is looked up only after a refusal that a repeat can cause.
+    const mayBeRepeat =
+      isConstraintViolation(error, 'content_idempotency_unique') ||
+      hasErrorCode(error, 'slow_down');
+    const earlierId = mayBeRepeat ? await findIdempotentContentId(context.db, request) : undefined;
+    if (earlierId === undefined) throw error;
+    return earlierId;
+  }
+}

@@ -1,0 +1,71 @@
+import type { Content, ContentStatus, Post } from '@atobanashi/contract/core/content';
+import { createExcerpt } from '@atobanashi/contract/core/text';
+import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../users';
+
+export const CONTENT_COLUMNS = [
+  'content.id',
+  'content.status',
+  'content.version',
+  'content.created_at',
+  ...AUTHOR_COLUMNS,
+] as const;
+
+export interface ContentRow extends AuthorRow {
+  id: string;
+  status: ContentStatus;
+  version: number;
+  created_at: Date;
+}
+
+export function toContent(row: ContentRow): Content {
+  return {
+    id: row.id,
+    status: row.status,
+    version: row.version,
+    createdAt: row.created_at.toISOString(),
+    author: toAuthor(row),
+  };
+}
+
+/** Omits `content.body`, which a list never shows. A read of one post selects it as well. */
+export const POST_COLUMNS = [
+  'content.excerpt',
+  'content.edited_at',
+  'content.reply_count',
+  'content.reply_version',
+] as const;
+
+export interface PostRow extends ContentRow {
+  excerpt: string;
+  body?: string;
+  edited_at: Date | null;
+  reply_count: number;
+  reply_version: number;
+}
+
+export function toPost(row: PostRow): Post {
+  return {
+    ...toContent(row),
+    excerpt: row.excerpt,
+    body: row.body,
+    edited: row.edited_at !== null,
+    replyCount: row.reply_count,
+    replyVersion: row.reply_version,
+  };
+}
+
+export interface ContentText {
+  title?: string | null;
+  body: string;
+}
+
+interface TextColumns {
+  title: string | null;
+  body: string;
+  excerpt: string;
+}
+
+/** Returns every column that holds or derives from a member's text, for a create, edit or erasure. */
+export function toTextColumns({ title = null, body }: ContentText): TextColumns {
+  return { title, body, excerpt: createExcerpt(body) };
+}

@@ -1,0 +1,14 @@
+import { HOUR_MS, MINUTE_MS } from '../clock';
+import { createThrottle, type Throttle } from '../throttle';
+
+/** Per-member flood guards that several features count against together. */
+export type SharedThrottles = Record<'replies' | 'reactions' | 'edits' | 'searches', Throttle>;
+
+export function createSharedThrottles(): SharedThrottles {
+  return {
+    replies: createThrottle({ maxCount: 120, windowMs: HOUR_MS }),
+    reactions: createThrottle({ maxCount: 120, windowMs: MINUTE_MS }),
+    edits: createThrottle({ maxCount: 120, windowMs: HOUR_MS }),
+    searches: createThrottle({ maxCount: 120, windowMs: MINUTE_MS }),
+  };
+}

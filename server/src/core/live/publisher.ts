@@ -1,0 +1,62 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { sql } from 'kysely';
+import type { Database } from '../database/database';
+import type { PublishNotification } from './notification';
+
+export const LIVE_CHANNEL = 'live';
+
+const BATCH_INTERVAL_MS = 25;
+// PostgreSQL refuses a NOTIFY payload of 8,000 bytes or more.
+const MAX_PAYLOAD_BYTES = 7900;
+
+interface Publisher {
+  publishNotification: PublishNotification;
+  flushNotifications(): Promise<void>;
+}
+
+/** Packs JSON `values` into as few JSON arrays as the payload limit allows, in order. */
+function packPayloads(values: string[]): string[] {
+  const batches: string[][] = [];
+  let freeBytes = 0;
+  for (const value of values) {
+    const byteCount = Buffer.byteLength(value) + 1;
+    if (byteCount > freeBytes) {
+      batches.push([]);
+      freeBytes = MAX_PAYLOAD_BYTES;
+    }
+    batches.at(-1)?.push(value);
+    freeBytes -= byteCount;
+  }
+  return batches.map((batch) => `[${batch.join(',')}]`);
+}
+
+/** Sends notifications in batches, because a NOTIFY inside each write would serialise commits. */
+export function createPublisher(db: Database, log: FastifyBaseLogger): Publisher {
+  let pendingValues: string[] = [];
+  let timer: NodeJS.Timeout | undefined;
+  let lastFlush = Promise.resolve();
+
+  async function sendPendingValues(): Promise<void> {
+    const payloads = packPayloads(pendingValues);
+    pendingValues = [];
+    if (payloads.length === 0) return;
+    await sql`SELECT pg_notify(${LIVE_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload`
+      .execute(db)
+      .catch((error: unknown) => log.warn({ err: error }, 'Live notifications were dropped'));
+  }
+
+  function flushNotifications(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    lastFlush = lastFlush.then(sendPendingValues);
+    return lastFlush;
+  }
+
+  return {
+    flushNotifications,
+    publishNotification(notification) {
+      pendingValues.push(JSON.stringify(notification));
+      timer ??= setTimeout(flushNotifications, BATCH_INTERVAL_MS);
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import { ApiError } from '@atobanashi/contract/core/errors';
+import {
+  CLOSE_CODES,
+  HEARTBEAT_INTERVAL_MS,
+  MAX_WATCHED_IDS,
+  type ClientMessage,
+  type ServerMessage,
+} from '@atobanashi/contract/live';
+import type { WebSocket } from '@fastify/websocket';
+import { assertAccess } from '../http/access';
+import type { Sessions } from '../sessions';
+import type { Connection, ConnectionRegistry } from './connections';
+import { sendToSocket } from './delivery';
+
+const AUTH_TIMEOUT_MS = 5000;
+const MAX_MESSAGES_PER_HEARTBEAT = 300;
+
+function parseClientMessage(json: string): ClientMessage | undefined {
+  try {
+    const { type, token, ids } = JSON.parse(json) as Record<string, unknown>;
+    if (type === 'ping') return { type };
+    if (type === 'auth' && typeof token === 'string') return { type, token };
+    const isIdList =
+      Array.isArray(ids) &&
+      ids.length <= MAX_WATCHED_IDS &&
+      ids.every((id) => typeof id === 'string');
+    return type === 'watch' && isIdList ? { type, ids } : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Runs the protocol on one socket, and drops the socket if it is silent or floods. */
+export function serveSocket(
+  socket: WebSocket,
+  sessions: Sessions,
+  registry: ConnectionRegistry,
+): void {
+  let connection: Connection | undefined;
+  let hasSentToken = false;
+  let hasAnsweredPing = true;
+  let messageCount = 0;
+
+  const authTimer = setTimeout(() => socket.close(CLOSE_CODES.policyViolation), AUTH_TIMEOUT_MS);
+  const heartbeatTimer = setInterval(() => {
+    if (!hasAnsweredPing) return socket.terminate();
+    hasAnsweredPing = false;
+    messageCount = 0;
+    socket.ping();
+  }, HEARTBEAT_INTERVAL_MS);
+
+  function sendMessage(message: ServerMessage): void {
+    sendToSocket(socket, JSON.stringify(message));
+  }
+
+  async function authenticateSocket(token: string): Promise<void> {
+    const viewer = await sessions.loadViewer(sessions.verifyToken(token));
+    assertAccess(viewer, 'member');
+    if (socket.readyState !== socket.OPEN) return;
+    clearTimeout(authTimer);
+    connection = { socket, userId: viewer.id, sessionId: viewer.sessionId, watchedIds: [] };
+    registry.addConnection(connection);
+    sendMessage({ type: 'ready' });
+  }
+
+  function handleMessage(message: ClientMessage | undefined): void {
+    if (message?.type === 'auth' && !hasSentToken) {
+      hasSentToken = true;
+      authenticateSocket(message.token).catch((error: unknown) =>
+        socket.close(
+          error instanceof ApiError ? CLOSE_CODES.unauthorized : CLOSE_CODES.tryAgainLater,
+        ),
+      );
+    } else if (message?.type === 'watch' && connection) {
+      registry.setWatchedIds(connection, message.ids);
+    } else if (message?.type === 'ping' && connection) {
+      sendMessage({ type: 'pong' });
+    } else {
+      socket.close(CLOSE_CODES.policyViolation);
+    }
+  }
+
+  socket.on('message', (data) => {
+    messageCount += 1;
+    if (messageCount > MAX_MESSAGES_PER_HEARTBEAT) socket.terminate();
+    else handleMessage(parseClientMessage(data.toString()));
+  });
+  socket.on('pong', () => (hasAnsweredPing = true));
+  socket.on('close', () => {
+    clearTimeout(authTimer);
+    clearInterval(heartbeatTimer);
+    if (connection) registry.removeConnection(connection);
+  });
+}

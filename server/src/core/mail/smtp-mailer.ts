@@ -1,0 +1,29 @@
+import { createTransport } from 'nodemailer';
+import type { Config } from '../config';
+import type { Mailer } from './mailer';
+
+const TIMEOUT_MS = 5000;
+const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+export function createSmtpMailer({
+  smtpUrl,
+  mailFrom,
+}: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+  const isLoopback = LOOPBACK_HOST_PATTERN.test(new URL(smtpUrl).hostname);
+  const transport = createTransport({
+    url: smtpUrl,
+    requireTLS: !isLoopback,
+    // A local relay usually offers STARTTLS with a self-signed certificate, which would fail.
+    ignoreTLS: isLoopback,
+    dnsTimeout: TIMEOUT_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  return {
+    async sendMail({ to, subject, text }) {
+      // An address object is never parsed as a list of recipients.
+      await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
+    },
+  };
+}

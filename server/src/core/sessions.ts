@@ -1,0 +1,87 @@
+import type { Author } from '@atobanashi/contract/core/content';
+import { ApiError } from '@atobanashi/contract/core/errors';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { addMilliseconds, DAY_MS } from './clock';
+import type { UserRole, UserStatus } from './database/schema.generated';
+import type { Transaction } from './database/transaction';
+import type { Dependencies } from './services';
+import { AUTHOR_COLUMNS, toAuthor } from './users';
+
+const SESSION_LIFETIME_MS = 30 * DAY_MS;
+
+/** The caller of a request. `profile`, `role` and `status` are null until the account has a profile. */
+export interface Viewer {
+  /** The id of both the account and its user. */
+  id: string;
+  sessionId: string;
+  profile: Author | null;
+  role: UserRole | null;
+  status: UserStatus | null;
+}
+
+export interface Sessions {
+  /** Creates a session and returns its token. */
+  createToken(transaction: Transaction, accountId: string, role: UserRole): Promise<string>;
+  /** Checks the signature of `token` and returns its session id. */
+  verifyToken(token: string): string;
+  /** Reads the session, role and status from the database, so that a change acts at once. */
+  loadViewer(sessionId: string): Promise<Viewer>;
+}
+
+export function createSessions({ config, db, clock }: Dependencies): Sessions {
+  const signJwt = createSigner({ key: config.jwtSecret, algorithm: 'HS256' });
+  const verifyJwt = createVerifier({ key: config.jwtSecret, algorithms: ['HS256'] });
+
+  return {
+    async createToken(transaction, accountId, role) {
+      const session = await transaction.db
+        .insertInto('sessions')
+        .values({
+          account_id: accountId,
+          expires_at: addMilliseconds(transaction.now, SESSION_LIFETIME_MS),
+        })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return signJwt({ uid: accountId, sid: session.id, role });
+    },
+
+    verifyToken(token) {
+      try {
+        return (verifyJwt(token) as { sid: string }).sid;
+      } catch {
+        throw new ApiError('unauthorized', 'The bearer token is missing or invalid');
+      }
+    },
+
+    async loadViewer(sessionId) {
+      const now = clock.now();
+      const row = await db
+        .selectFrom('sessions')
+        .leftJoin('users', 'users.id', 'sessions.account_id')
+        .select(['sessions.account_id', 'sessions.expires_at', 'users.role', 'users.status'])
+        .select(AUTHOR_COLUMNS)
+        .where('sessions.id', '=', sessionId)
+        .executeTakeFirst();
+      if (!row || row.expires_at <= now) {
+        throw new ApiError('unauthorized', 'The session has expired or was revoked');
+      }
+
+      const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
+      // Extending at most daily keeps reads free of writes.
+      if (expiresAt.getTime() - row.expires_at.getTime() >= DAY_MS) {
+        await db
+          .updateTable('sessions')
+          .set({ expires_at: expiresAt })
+          .where('id', '=', sessionId)
+          .execute();
+      }
+      return {
+        id: row.account_id,
+        sessionId,
+        profile: toAuthor(row),
+        role: row.role,
+        status: row.status,
+      };
+    },
+  };
+}

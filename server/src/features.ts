@@ -1,0 +1,18 @@
+import type { RouteContext } from './core/http/router';
+import type { Job } from './core/jobs';
+import { purgeExpiredRowsJob } from './features/auth/jobs';
+import { registerAuthRoutes } from './features/auth/routes';
+import { registerExperienceRoutes } from './features/experiences/routes';
+import { registerProfileRoutes } from './features/profiles/routes';
+import { registerReplyRoutes } from './features/replies/routes';
+import { registerSystemRoutes } from './features/system/routes';
+
+export function registerFeatureRoutes(context: RouteContext): void {
+  registerAuthRoutes(context);
+  registerExperienceRoutes(context);
+  registerProfileRoutes(context);
+  registerReplyRoutes(context);
+  registerSystemRoutes(context);
+}
+
+export const featureJobs: Job[] = [purgeExpiredRowsJob];

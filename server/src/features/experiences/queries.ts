@@ -1,0 +1,94 @@
+import { foldName } from '@atobanashi/contract/core/text';
+import type {
+  Experience,
+  ExperienceInput,
+  FeedFilters,
+  PartnerAgeBand,
+  PartnerGender,
+} from '@atobanashi/contract/features/experiences';
+import { getAppGroup, OTHER_APPS } from '@atobanashi/contract/features/matching-apps';
+import type { Insertable, SelectQueryBuilder } from 'kysely';
+import { POST_COLUMNS, toPost, type PostRow } from '../../core/content/rows';
+import { selectVisibleContent, type ContentSchema } from '../../core/content/visibility';
+import type { Database } from '../../core/database/database';
+import type { Experiences } from '../../core/database/schema.generated';
+import { createNotFoundError } from '../../core/http/errors';
+import {
+  REACTION_COLUMNS,
+  selectMyReactions,
+  toReactionState,
+  type ReactionRow,
+} from './reactions';
+
+interface ExperienceRow extends PostRow, ReactionRow {
+  app_name: string;
+  partner_gender: PartnerGender;
+  partner_age_band: PartnerAgeBand;
+  satisfaction: number;
+}
+
+type ExperienceQuery = SelectQueryBuilder<
+  ContentSchema,
+  'content' | 'users' | 'experiences',
+  ExperienceRow
+>;
+
+export function selectExperiences(db: Database, viewerId: string): ExperienceQuery {
+  return selectVisibleContent(db, viewerId)
+    .innerJoin('experiences', 'experiences.id', 'content.id')
+    .select([...POST_COLUMNS, ...REACTION_COLUMNS, selectMyReactions(viewerId)])
+    .select(['app_name', 'partner_gender', 'partner_age_band', 'satisfaction']);
+}
+
+export function applyFeedFilters(
+  query: ExperienceQuery,
+  { appName, satisfaction }: FeedFilters,
+): ExperienceQuery {
+  let filtered = query;
+  if (appName !== undefined) {
+    filtered =
+      getAppGroup(appName) === appName
+        ? filtered.where('app_group', '=', appName)
+        : filtered.where('other_app_key', '=', foldName(appName));
+  }
+  if (satisfaction !== undefined) filtered = filtered.where('satisfaction', '=', satisfaction);
+  return filtered;
+}
+
+export function toExperience(row: ExperienceRow): Experience {
+  return {
+    ...toPost(row),
+    ...toReactionState(row),
+    kind: 'experience',
+    appName: row.app_name,
+    partnerGender: row.partner_gender,
+    partnerAgeBand: row.partner_age_band,
+    satisfaction: row.satisfaction,
+  };
+}
+
+export async function getExperience(
+  db: Database,
+  viewerId: string,
+  id: string,
+): Promise<Experience> {
+  const row = await selectExperiences(db, viewerId)
+    .select('content.body')
+    .where('content.id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return toExperience(row);
+}
+
+export function toExperienceColumns(
+  input: Omit<ExperienceInput, 'body'>,
+): Omit<Insertable<Experiences>, 'id'> {
+  const appGroup = getAppGroup(input.appName);
+  return {
+    app_name: input.appName,
+    app_group: appGroup,
+    other_app_key: appGroup === OTHER_APPS ? foldName(input.appName) : null,
+    partner_gender: input.partnerGender,
+    partner_age_band: input.partnerAgeBand,
+    satisfaction: input.satisfaction,
+  };
+}

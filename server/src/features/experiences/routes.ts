@@ -1,0 +1,121 @@
+import { experienceEndpoints as endpoints } from '@atobanashi/contract/features/experiences';
+import { createPost } from '../../core/content/create-post';
+import { editOwnPost } from '../../core/content/edit-post';
+import { deleteOwnContent } from '../../core/content/status';
+import { fetchPage } from '../../core/database/paging';
+import { runTransaction } from '../../core/database/transaction';
+import { createNotFoundError } from '../../core/http/errors';
+import type { RouteContext } from '../../core/http/router';
+import {
+  applyFeedFilters,
+  getExperience,
+  selectExperiences,
+  toExperience,
+  toExperienceColumns,
+} from './queries';
+import { writeReaction } from './reactions';
+
+export function registerExperienceRoutes(context: RouteContext): void {
+  const { addRoute, db, throttles } = context;
+
+  addRoute(endpoints.listExperiences, ({ input, viewer }) => {
+    const query = applyFeedFilters(selectExperiences(db, viewer.id), input);
+    return fetchPage(query, {
+      orderBy: 'experiences.id',
+      direction: 'desc',
+      cursor: input.cursor,
+      toItem: toExperience,
+    });
+  });
+
+  addRoute(endpoints.listMyExperiences, ({ input, viewer }) => {
+    const query = selectExperiences(db, viewer.id)
+      .where('content.author_id', '=', viewer.id)
+      .where('content.kind', '=', 'experience');
+    return fetchPage(query, {
+      orderBy: 'content.id',
+      direction: 'desc',
+      cursor: input.cursor,
+      toItem: toExperience,
+    });
+  });
+
+  addRoute(endpoints.listLikedExperiences, ({ input, viewer }) => {
+    const query = selectExperiences(db, viewer.id)
+      .innerJoin('reactions', 'reactions.experience_id', 'experiences.id')
+      .where('reactions.user_id', '=', viewer.id)
+      .where('reactions.kind', '=', 'like');
+    return fetchPage(query, {
+      orderBy: 'reactions.id',
+      direction: 'desc',
+      cursor: input.cursor,
+      toItem: toExperience,
+    });
+  });
+
+  addRoute(endpoints.getExperience, ({ input, viewer }) => getExperience(db, viewer.id, input.id));
+
+  addRoute(endpoints.createExperience, (call) =>
+    runTransaction(context, async (transaction) => {
+      const { input, viewer } = call;
+      const { id, isNew } = await createPost(transaction, call, {
+        kind: 'experience',
+        body: input.body,
+      });
+      if (isNew) {
+        const columns = toExperienceColumns(input);
+        await transaction.db
+          .insertInto('experiences')
+          .values({ id, ...columns })
+          .execute();
+        transaction.publishNotification({
+          audience: 'everyone',
+          actorId: viewer.id,
+          event: {
+            type: 'experienceCreated',
+            id,
+            appName: columns.app_group,
+            satisfaction: input.satisfaction,
+          },
+        });
+      }
+      return getExperience(transaction.db, viewer.id, id);
+    }),
+  );
+
+  addRoute(endpoints.updateExperience, async ({ input: { id, ...changes }, viewer }) => {
+    await throttles.edits.consumePoint(viewer.id);
+    return runTransaction(context, async (transaction) => {
+      await editOwnPost(transaction, { id, kind: 'experience', viewerId: viewer.id }, changes);
+      const edited = { ...(await getExperience(transaction.db, viewer.id, id)), ...changes };
+      await transaction.db
+        .updateTable('experiences')
+        .set(toExperienceColumns(edited))
+        .where('id', '=', id)
+        .execute();
+      return edited;
+    });
+  });
+
+  addRoute(endpoints.deleteExperience, ({ input, viewer }) =>
+    deleteOwnContent(context, { id: input.id, kind: 'experience', viewerId: viewer.id }),
+  );
+
+  addRoute(endpoints.setReaction, async ({ input, viewer }) => {
+    const id = input.experienceId;
+    await throttles.reactions.consumePoint(viewer.id);
+    const state = await writeReaction(context, viewer.id, input);
+    if (!state) {
+      const unchanged = await getExperience(db, viewer.id, id);
+      if (unchanged.status !== 'visible') throw createNotFoundError();
+      return unchanged;
+    }
+    const { reactionCounts, reactionVersion } = state;
+    context.publishNotification({
+      audience: { watchersOf: id },
+      actorId: viewer.id,
+      event: { type: 'reactionsChanged', id, reactionCounts, reactionVersion },
+    });
+    return state;
+  });
+}
