@@ -23,4 +23,11 @@ config.transformer.getTransformOptions = (entryPoints, options, getDependenciesO
   return getTransformOptions(entryPoints, options, getDependenciesOf);
 };
 
+// In development, serve the file that `scripts/build-web.ts` copies into an exported build.
+config.server.enhanceMiddleware = (middleware) => (request, response, next) => {
+  if (request.url !== buildSettings.mapWorkerPath) return middleware(request, response, next);
+  response.setHeader('Content-Type', 'text/javascript');
+  response.end(readFileSync(require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs')));
+};
+
 module.exports = config;
