@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object, string, type StringSchema } from 'yup';
 import { defineEndpoint } from '../core/endpoint';
 import { LOCALES, uuidSchema } from '../core/fields';
 import { foldName } from '../core/text';
@@ -20,9 +20,15 @@ export function normalizeCode(code: string): string {
   return foldName(code).replace(HYPHEN_PATTERN, '');
 }
 
+function defineNormalizedString(normalize: (text: string) => string): StringSchema {
+  // A transform runs before the type check, so `value` can be null or an object.
+  return string().transform((value: unknown) =>
+    typeof value === 'string' ? normalize(value) : value,
+  );
+}
+
 export const emailFormSchema = object({
-  email: string()
-    .transform(normalizeEmail)
+  email: defineNormalizedString(normalizeEmail)
     .required()
     .max(254)
     .matches(EMAIL_PATTERN, { excludeEmptyString: true }),
@@ -41,7 +47,9 @@ export const authEndpoints = {
     path: '/auth/otp/verify',
     summary: 'Exchange a one-time code for a token',
     access: 'guest',
-    input: emailFormSchema.shape({ code: string().transform(normalizeCode).max(64).required() }),
+    input: emailFormSchema.shape({
+      code: defineNormalizedString(normalizeCode).max(64).required(),
+    }),
     response: object({
       token: string().required(),
       accountId: uuidSchema.required(),

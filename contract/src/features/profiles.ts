@@ -3,7 +3,7 @@ import { authorSchema } from '../core/content';
 import { defineEndpoint } from '../core/endpoint';
 import { definePublicText, timestampSchema, uuidSchema, type TextLimit } from '../core/fields';
 import { MBTI_TYPES } from '../core/mbti';
-import { foldName, foldText } from '../core/text';
+import { foldForScanning } from '../core/personal-info/folding';
 
 export const NICKNAME_LIMIT: TextLimit = { min: 2, max: 20 };
 
@@ -12,19 +12,22 @@ export const AVATAR_SIZE = 256;
 
 // The patterns match folded text, so their kana are hiragana.
 const RESERVED_SUBSTRING_PATTERN =
-  /運営|公式|管理人|管理者|事務局|もでれーた|あとばなし|(?:退会|削除)(?:済み?|した|された)?(?:の)?(?:ゆーざ|めんばー|あかうんと)|退会済|atobanashi|moderator|administrator|deleteduser/;
+  /運[営營]|うんえい|公式|管理人|管理者|事務局|もでれーた|あとばなし|(?:退会|削除)(?:済み?|した|された)?(?:の)?(?:ゆーざ|めんばー|あかうんと)|退会済|atobanashi|moderator|administrator|deleted(?:user|member|account)/;
 // These are reserved only as whole words, so that "badminton" and "カフェスタッフ" are accepted.
 const RESERVED_WORD_PATTERN = /(?:^|[^a-z])(?:admin|staff|official|support)(?:$|[^a-z])/;
-const RESERVED_NAME_PATTERN = /^(?:すたっふ|さぽーと(?:せんたー|ちーむ|窓口)?|あどみん|deleted)$/;
+const RESERVED_NAME_PATTERN =
+  /^(?:すたっふ[a-z]?|さぽーと(?:せんたー|ちーむ|窓口)?|あどみん|deleted)$/;
 const NON_LETTER_PATTERN = /[^a-zぁ-ゖー一-鿿]/g;
+const CAMEL_CASE_BOUNDARY_PATTERN = /(?<=[a-z])(?=[A-Z])/g;
 
 function isReservedNickname(nickname: string): boolean {
-  const letters = foldName(nickname).replace(NON_LETTER_PATTERN, '');
+  const letters = foldForScanning(nickname).replace(NON_LETTER_PATTERN, '');
+  const words = foldForScanning(nickname.replace(CAMEL_CASE_BOUNDARY_PATTERN, ' '));
   return (
     RESERVED_SUBSTRING_PATTERN.test(letters) ||
     RESERVED_NAME_PATTERN.test(letters) ||
     RESERVED_WORD_PATTERN.test(letters) ||
-    RESERVED_WORD_PATTERN.test(foldText(nickname))
+    RESERVED_WORD_PATTERN.test(words)
   );
 }
 

@@ -31,10 +31,10 @@ const ABUSE_PATTERN = new RegExp(
   joinAlternatives(
     // Threats and commands.
     `(?:(?<!必)死ね|氏ね|タヒね|(?<![ぁ-ゖァ-ヺー一-鿿\\w)])(?:しね|シネ)|消えろ|失せろ|くたばれ|黙れ)${COMMAND_END}`,
-    '殺すぞ|殺してやる|ぶっ殺|ぶち殺|死んで(?:しまえ|くれ|ほしい)|地獄に[落堕]ちろ',
+    '殺すぞ|殺してや[るり]|ぶっ殺|ぶち殺|死んで(?:しまえ|くれ|ほしい)|地獄に[落堕]ちろ',
     `${NOT_ABOUT_AUTHOR}生き(?:て(?:い)?る|る)(?:価値|資格)[はがも]?(?:ない|無い|なし)`,
     // Insults aimed at a person.
-    `${SECOND_PERSON}[^。\\n]{0,12}${INSULT}(?!(?:じゃ|では|く)ない(?![の?]))`,
+    `${SECOND_PERSON}(?!(?:と|って)?[呼言])[^。\\n]{0,12}${INSULT}(?!(?:じゃ|では|く)ない(?![の?]))`,
     `${NOT_ABOUT_AUTHOR}${EPITHET}(?:が|め|だな|だろ)?${CLAUSE_END}`,
     `(?:んだよ|だろ|んな|ろよ)[、 ]?${INSULT}${CLAUSE_END}|(?:キモ|きも|ウザ|うざ)いんだよ(?![ねな])`,
     `${NOT_ABOUT_AUTHOR}${SLUR}(?:のくせに|[はが][^。\\n]{0,8}(?:黙|帰れ|来るな|[すや][るん]な(?![らどん])|乗[るん]な|引っ込)|(?:が|め|だな|だろ|すぎ|乙)${CLAUSE_END})`,
@@ -42,7 +42,7 @@ const ABUSE_PATTERN = new RegExp(
     `${NOT_ABOUT_AUTHOR}(?:バカ|馬鹿|アホ|頭おかしいん)(?:じゃ(?:ないの|ねー?の|ねえの)|なの|だろ)${CLAUSE_END}`,
     // English.
     `\\b${joinAlternatives(
-      `(?<!(?:n't|not|never) (?:mean|think) |feel like |makes? |if )(?:you(?:'re| are| look| sound)?|ur) ${ENGLISH_INTENSIFIERS}${ENGLISH_INSULT}s?`,
+      `(?<!(?:n't|not|never) (?:mean|think) |feel like |makes? |if )(?:you(?:'re| are| look| sound)?(?: like)?|ur) ${ENGLISH_INTENSIFIERS}${ENGLISH_INSULT}s?`,
       `(?:s?he(?:'s| is| was)|what|that|this|fat|ugly|stupid|dumb|fucking) ${ENGLISH_INTENSIFIERS}${ENGLISH_SLUR}`,
       `(?:fat|ugly) (?:pig|cow|loser)|(?:shut up|get lost|grow up),? ${ENGLISH_INSULT}`,
       "(?<!n't )kill yourself|kys|go die|go to hell|(?:fuck|screw) (?:you|off)|stfu|shut the fuck up",

@@ -15,11 +15,12 @@ const OFFER = joinAlternatives(
   CALL_TO_ACTION,
   RECRUITING,
   `受付中(?:です)?${CLAUSE_END}`,
-  '(?:始め|はじめ|やり|稼ぎ|働き|参加し|目指し|[てで]み)ませんか',
+  '(?:始め|はじめ|やり|稼ぎ|働き|参加し|目指し|(?:始め|やっ|試し|挑戦し)てみ)ませんか',
   '(?:教え|お教えし|お伝えし|紹介し|案内し|伝授し)ます',
 );
 // Advice on where to report a scheme uses the same verbs as an offer.
-const GAP_WITHOUT_WARNING = '(?:(?!警察|運営|センター|窓口|通報|詐欺|勧誘|被害|注意)[^]){0,40}';
+const GAP_WITHOUT_WARNING =
+  '(?:(?!警察|運営[にへ]|見分け|センター|窓口|通報|詐欺|勧誘|被害|注意)[^]){0,40}';
 
 const ENGLISH_SCHEME =
   '\\b(?:crypto|bitcoin|forex|trading|invest\\w{0,5}|passive income|side hustle|earn\\w{0,3}|make money|coaching|sugar (?:daddy|baby))\\b';
