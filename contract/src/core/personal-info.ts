@@ -1,6 +1,10 @@
 import { findEmailAddresses } from './personal-info/email-addresses';
-import { foldForScanning, mapToSourceSpans } from './personal-info/folding';
 import { findMessagingIds } from './personal-info/messaging-ids';
+import {
+  foldCaseAndKana,
+  mapToSourceSpans,
+  normalizeForScanning,
+} from './personal-info/normalization';
 import { findPhoneNumbers } from './personal-info/phone-numbers';
 import type { Span } from './personal-info/spans';
 import { findUrls } from './personal-info/urls';
@@ -13,7 +17,7 @@ export interface PersonalInfoMatch {
 
 interface Detector {
   kind: PersonalInfoMatch['kind'];
-  findSpans: (foldedText: string) => Span[];
+  findSpans: (foldedText: string, normalizedText: string) => Span[];
 }
 
 interface Detection extends Span {
@@ -29,11 +33,12 @@ const DETECTORS: Detector[] = [
 ];
 
 /** Returns non-overlapping detections, sorted by start index. */
-function runDetectors(foldedText: string): Detection[] {
+function runDetectors(normalizedText: string): Detection[] {
+  const foldedText = foldCaseAndKana(normalizedText);
   const detections: Detection[] = [];
   const coverage = new Uint8Array(foldedText.length);
   for (const { kind, findSpans } of DETECTORS) {
-    for (const { start, end } of findSpans(foldedText)) {
+    for (const { start, end } of findSpans(foldedText, normalizedText)) {
       if (coverage.subarray(start, end).includes(1)) continue;
       coverage.fill(1, start, end);
       detections.push({ kind, start, end });
@@ -44,7 +49,7 @@ function runDetectors(foldedText: string): Detection[] {
 
 /** Returns the contact details in `text`, in order of appearance. Runs in linear time. */
 export function findPersonalInfo(text: string): PersonalInfoMatch[] {
-  const detections = runDetectors(foldForScanning(text));
+  const detections = runDetectors(normalizeForScanning(text));
   if (detections.length === 0) return [];
   return mapToSourceSpans(text, detections).map(({ kind, start, end }) => ({
     kind,

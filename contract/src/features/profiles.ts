@@ -3,7 +3,8 @@ import { authorSchema } from '../core/content';
 import { defineEndpoint } from '../core/endpoint';
 import { definePublicText, timestampSchema, uuidSchema, type TextLimit } from '../core/fields';
 import { MBTI_TYPES } from '../core/mbti';
-import { foldForScanning } from '../core/personal-info/folding';
+import { normalizeForScanning } from '../core/personal-info/normalization';
+import { foldText } from '../core/text';
 
 export const NICKNAME_LIMIT: TextLimit = { min: 2, max: 20 };
 
@@ -21,8 +22,9 @@ const NON_LETTER_PATTERN = /[^a-zぁ-ゖー一-鿿]/g;
 const CAMEL_CASE_BOUNDARY_PATTERN = /(?<=[a-z])(?=[A-Z])/g;
 
 function isReservedNickname(nickname: string): boolean {
-  const letters = foldForScanning(nickname).replace(NON_LETTER_PATTERN, '');
-  const words = foldForScanning(nickname.replace(CAMEL_CASE_BOUNDARY_PATTERN, ' '));
+  const normalizedName = normalizeForScanning(nickname);
+  const letters = foldText(normalizedName).replace(NON_LETTER_PATTERN, '');
+  const words = foldText(normalizedName.replace(CAMEL_CASE_BOUNDARY_PATTERN, ' '));
   return (
     RESERVED_SUBSTRING_PATTERN.test(letters) ||
     RESERVED_NAME_PATTERN.test(letters) ||

@@ -1,11 +1,13 @@
 import { joinAlternatives } from '../patterns';
-import { findMatchedSpans, type MatchedSpan, type Span } from './spans';
+import { findMatchedSpans, type Span } from './spans';
 import { getTokenShape } from './token-shapes';
 
-/** The text on each side of a token, at most `CONTEXT_LENGTH` code units long. */
 interface Context {
+  /** The text on each side of the token, at most `CONTEXT_LENGTH` code units long. */
   before: string;
   after: string;
+  /** People type IDs in lower case, and products and proper nouns with capitals. */
+  hasUpperCase: boolean;
 }
 
 const CONTEXT_LENGTH = 40;
@@ -20,7 +22,7 @@ const SERVICE = joinAlternatives(
   `(?<!おん|おふ|がいど|たいむ)ら${SYMBOL}?[い〇]${SYMBOL}?ん(?!なっぷ)`,
   '(?:緑|みどり)の(?:あぷり|やつ|あれ)|いんすた(?:ぐらむ)?(?!んと|映え)|ついったー?|えっくす',
   'かかお(?:とーく)?|てれぐらむ?|でぃすこ(?:ーど)?|すかいぷ|わっつあっぷ|うぃーちゃっと|微信',
-  'てぃっくとっく|ふぇいすぶっく|すれっず|すなちゃ|しぐなる|めあど|あどれす|連絡先',
+  'てぃっくとっく|ふぇいすぶっく|すれっず|すなちゃ|しぐなる|gめーる|めあど|あどれす|連絡先',
 );
 const ID_LABEL = joinAlternatives(
   `(?:(?<![a-z])|${SERVICE})i[ .・]?d`,
@@ -35,7 +37,13 @@ const CONTACT_VERB = joinAlternatives(
 );
 
 const SPACED_TOKEN = '(?:[a-z0-9_][ ・/]){4,30}[a-z0-9](?![a-z0-9])';
-const TOKEN_PATTERN = new RegExp(`${SPACED_TOKEN}|\\w+(?:[.-]\\w+)*(?:#\\d{4})?`, 'g');
+const LETTER_NAME =
+  '(?:[えびしいじけおぴゆ]ー|[でて]ぃー|じぇ[ーい]|きゅー|え[ふるむぬす]|えいち|あい|あーる|ぶい|わい|ぜっと)';
+const SPELLED_TOKEN = `${LETTER_NAME}(?:[ ・、]?${LETTER_NAME}){2,15}\\d{0,8}`;
+const TOKEN_PATTERN = new RegExp(
+  `${SPACED_TOKEN}|${SPELLED_TOKEN}|\\w+(?:[.-]\\w+)*(?:#\\d{4})?`,
+  'g',
+);
 const SERVICE_OR_LABEL_PATTERN = new RegExp(`${SERVICE}|${ID_LABEL}(?![a-z])`);
 const CONTACT_VERB_PATTERN = new RegExp(CONTACT_VERB);
 const INVITATION_PATTERN = new RegExp(
@@ -54,14 +62,14 @@ const SERVICE_PREFIX_PATTERN = new RegExp(
 const AT_SIGN_PREFIX_PATTERN = /(?:@|あっと(?:まーく)? ?)$/;
 // An at sign attached to a word means "at": ランチ@cafe1894.
 const LOCATION_PREFIX_PATTERN =
-  /(?:[a-z0-9ぁ-ゖー一-鿿](?<![はがのをにでも])|(?:lunch|dinner|coffee|drinks|date|met) )@$/;
+  /(?:[a-z0-9ぁ-ゖー一-鿿](?<![はがのをにでもらてね])|(?:lunch|dinner|coffee|drinks|date|met) )@$/;
 // A plain word after these is prose: "I got her LINE! Success" and "her Instagram is cute".
 const PROSE_PREFIX_PATTERN = new RegExp(`(?:[.,。!?]\\s*|(?<!my )${SERVICE}(?: is| was|['’]s) )$`);
 const CLAUSE_START_PREFIX_PATTERN =
   /(?:^|[^a-z0-9ぁ-ゖ一-鿿 「『"“,] ?|[^a-z,] |は|\b(?:as|at|under|i['’]m) )$/;
 
 const LOOKUP_SUFFIX_PATTERN = new RegExp(
-  `^${SYMBOL}{0,3}(?:[でをにへ]|まで|宛に?)(?:${SERVICE})?(?:id|友(?:達|だち))?(?:追加|検索して(?![みもい])|申請|ふぉろー|ご?連絡|dm|出ます|出てきます|出るよ|やってます)`,
+  `^${SYMBOL}{0,3}(?:[でをにへ]|まで|宛に?)(?:${SERVICE})?(?:id|友(?:達|だち))?(?:追加|検索して(?![みもい])|探して(?![みもい])|申請|ふぉろー|ご?連絡|dm|出ます|出てきます|出るよ|やってます)`,
 );
 const SERVICE_SUFFIX_PATTERN = new RegExp(
   `^(?: on | is my | ?[(←] ?(?:これ)?|${SYMBOL}{0,2}(?:これ)?が(?:.の)?)(?:${SERVICE}|${ID_LABEL})`,
@@ -110,6 +118,7 @@ function isAlphabeticId(context: Context): boolean {
   if (!CLAUSE_END_SUFFIX_PATTERN.test(context.after)) return false;
   if (isLabelled(context) && !PROSE_PREFIX_PATTERN.test(context.before)) return true;
   return (
+    !context.hasUpperCase &&
     CLAUSE_START_PREFIX_PATTERN.test(context.before) &&
     INVITATION_PATTERN.test(`${context.before}\n${context.after}`) &&
     isNearService(context)
@@ -123,18 +132,15 @@ function isMixedId(context: Context): boolean {
   const weakSignals = [
     isNearService(context),
     isNearContactVerb(context),
-    CLAUSE_END_SUFFIX_PATTERN.test(after),
+    CLAUSE_END_SUFFIX_PATTERN.test(after) &&
+      (!context.hasUpperCase || CLAUSE_START_PREFIX_PATTERN.test(context.before)),
   ];
   return weakSignals.filter(Boolean).length >= 2;
 }
 
 /** The less the token's shape resembles an ID, the more explicit its context must be. */
-function isMessagingId(text: string, token: MatchedSpan): boolean {
-  const context = {
-    before: text.substring(token.start - CONTEXT_LENGTH, token.start),
-    after: text.substring(token.end, token.end + CONTEXT_LENGTH),
-  };
-  switch (getTokenShape(token.text)) {
+function isMessagingId(token: string, context: Context): boolean {
+  switch (getTokenShape(token)) {
     case 'ordinary':
       return false;
     case 'numeric':
@@ -156,9 +162,17 @@ function isMessagingId(text: string, token: MatchedSpan): boolean {
   }
 }
 
-export function findMessagingIds(foldedText: string): Span[] {
+function getContext(foldedText: string, normalizedText: string, { start, end }: Span): Context {
+  return {
+    before: foldedText.substring(start - CONTEXT_LENGTH, start),
+    after: foldedText.substring(end, end + CONTEXT_LENGTH),
+    hasUpperCase: /[A-Z]/.test(normalizedText.slice(start, end)),
+  };
+}
+
+export function findMessagingIds(foldedText: string, normalizedText: string): Span[] {
   const latinIds = findMatchedSpans(foldedText, TOKEN_PATTERN)
-    .filter((token) => isMessagingId(foldedText, token))
+    .filter((token) => isMessagingId(token.text, getContext(foldedText, normalizedText, token)))
     .map(({ start, end }) => ({ start: foldedText[start - 1] === '@' ? start - 1 : start, end }));
   return [...latinIds, ...findMatchedSpans(foldedText, KANA_ID_PATTERN)];
 }

@@ -5,6 +5,8 @@ import { findMatchedSpans, type MatchedSpan, type Span } from './spans';
 const PUBLIC_HELP_LINES = ['0120279889'];
 const MIN_DIGIT_COUNT = 10;
 const MAX_DIGIT_COUNT = 15;
+const PREFIX_LENGTH = 5;
+const SUFFIX_LENGTH = 4;
 
 // The index of each entry is its digit. Longer spellings precede their prefixes.
 const DIGIT_SPELLINGS = [
@@ -33,12 +35,13 @@ const DIGIT_RUN_PATTERN = new RegExp(
   'g',
 );
 
-const UNIT = '(?:[円年歩人件万億%]|どる|ぽいんと| ?yen)';
+const UNIT = '(?:[円年歩人件万億号%]|どる|ぽいんと| ?yen)';
 const QUANTITY_SUFFIX_PATTERN = new RegExp(`^(?:${UNIT}|:\\d)`);
 const MOBILE_DIGITS_PATTERN = /^(?:0[125-9]0|(?:00|010)?810?[5-9]0)\d{8}$/;
 const TOLL_FREE_DIGITS_PATTERN = /^0(?:120|570|990)\d{6}$/;
 const LANDLINE_DIGITS_PATTERN = /^0[1-9]\d{8}$/;
 const DATE_OR_TIME_PATTERN = /^\d\d\D+\d\d\D+\d{2,4}\D|^0\.\d+[^\d.]/;
+const DATE_OR_TIME_PREFIX_PATTERN = /\d[-./:]$/;
 const MASKED_DIGITS_PATTERN = /〇{4}|o{4}/;
 const COUNTRY_PREFIX_PATTERN = /(?:\+|ぷらす|plus)[ (]?$/;
 const LEADING_SYMBOL_PATTERN = /^(?:\+|\(\d+\))/;
@@ -70,19 +73,23 @@ function isInsideNumber(text: string, index: number): boolean {
   return /\d\d/.test(text.charAt(index - 1) + text.charAt(index));
 }
 
+function isDateOrTime(prefix: string, spelling: string): boolean {
+  return DATE_OR_TIME_PREFIX_PATTERN.test(prefix) || DATE_OR_TIME_PATTERN.test(spelling);
+}
+
 function isPhoneNumber(text: string, { start, end }: Span, digits: string): boolean {
   if (digits.length < MIN_DIGIT_COUNT || isInsideNumber(text, end)) return false;
   const spelling = text.slice(start, end);
+  const prefix = text.substring(start - PREFIX_LENGTH, start);
   const isDialable =
     MOBILE_DIGITS_PATTERN.test(digits) ||
     TOLL_FREE_DIGITS_PATTERN.test(digits) ||
-    (LANDLINE_DIGITS_PATTERN.test(digits) && !DATE_OR_TIME_PATTERN.test(spelling)) ||
-    (COUNTRY_PREFIX_PATTERN.test(text.substring(start - 5, start)) &&
-      !SIGNED_AMOUNTS_PATTERN.test(spelling));
+    (LANDLINE_DIGITS_PATTERN.test(digits) && !isDateOrTime(prefix, spelling)) ||
+    (COUNTRY_PREFIX_PATTERN.test(prefix) && !SIGNED_AMOUNTS_PATTERN.test(spelling));
   return (
     isDialable &&
     !MASKED_DIGITS_PATTERN.test(spelling) &&
-    !QUANTITY_SUFFIX_PATTERN.test(text.slice(end, end + 4))
+    !QUANTITY_SUFFIX_PATTERN.test(text.slice(end, end + SUFFIX_LENGTH))
   );
 }
 

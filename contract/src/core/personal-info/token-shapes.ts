@@ -21,7 +21,7 @@ const KNOWN_NAME = joinAlternatives(
   // Products, brands and terms that Japanese text spells in Latin letters.
   'iphone|ipad|ios|android|pixel|galaxy|xperia|windows|switch|ps|google|apple|amazon|yahoo',
   'netflix|youtube|spotify|disney|paypay|(?:line)?pay|suica|uber|uniqlo|starbucks|teamlab|chatgpt',
-  'akb|ske|nmb|hkt|jal|ana|toeic|nisa|mbti|[ei][ns][tf][jp](?:-[at])?|covid|cafe|bar|room',
+  'akb|ske|nmb|hkt|jal|ana|cosme|toeic|nisa|mbti|[ei][ns][tf][jp](?:-[at])?|covid|cafe|bar|room',
   'level|lv|top|best|no|vol|ver|v|part|day|step|season|max|line-?id|id',
   // Locations, which follow an at sign in "lunch @ginza".
   'tokyo|osaka|kyoto|nagoya|yokohama|kobe|fukuoka|sapporo|shibuya|shinjuku|ginza|ebisu|ueno',
@@ -31,7 +31,7 @@ const KNOWN_NAME = joinAlternatives(
 const ENGLISH_WORD = joinAlternatives(
   'private|public|secret|empty|blank|fake|real|none|never|always|only|just|still|also|very|full',
   'fine|okay|good|nice|safe|open|done|gone|dead|quiet|short|long|same|different|hidden|weird',
-  'check|card|photos?|name|number|search|please|thanks?|hello|sorry|later|after|before|first',
+  'premium|free|check|card|photos?|name|number|search|please|thanks?|hello|sorry|later|after|before|first',
   'stor(?:y|ies)|reels?|live|music|voom|news|keep|call|chat|stamp|block|account|username|handle',
   'busy|slow|fast|easy|easier|better|safer|enough|awkward|creepy|sketchy|risky|huge|great|crazy',
 );

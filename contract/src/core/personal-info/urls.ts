@@ -46,7 +46,7 @@ const URL_PATTERN = new RegExp(
     `(?:\\b[a-z]{1,10} ?)?:// ?${URL_TAIL}`,
     // Two labels must follow, because "www" alone is Japanese for laughter.
     `\\bwww\\.${DOMAIN_LABEL}\\.${URL_TAIL}`,
-    `(?<![a-z0-9]|[a-z0-9]-)(?=[a-z0-9])(?!(?:a|the) dot )(?:${HOST}|${IP_ADDRESS})`,
+    `(?<![a-z0-9]|[a-z0-9]-)(?=[a-z0-9])(?!(?:a|the) dot )(?:(?!\\d{1,2}\\.)${HOST}|${IP_ADDRESS})`,
     // e x a m p l e . c o m
     '\\b(?:[a-z0-9] ){3,30}\\. (?:c o m|n e t|j p)',
   ),

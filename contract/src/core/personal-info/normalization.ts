@@ -1,11 +1,11 @@
-import { foldText } from '../text';
+import { foldText, normalizeText } from '../text';
 import type { Span } from './spans';
 
 const VOICING_MARK = '[\\u3099-\\u309A\\uFF9E-\\uFF9F]';
 // One code point, together with a voicing mark that NFKC composes into it.
 const CHARACTER = `[^]${VOICING_MARK}?`;
 const CHARACTER_PATTERN = new RegExp(CHARACTER, 'gu');
-// ASCII, kana and kanji fold independently of each other, so one call folds a whole run of them.
+// ASCII, kana and kanji normalize independently of each other, so one call handles a whole run.
 const SEGMENT_PATTERN = new RegExp(
   `[ -~、-〜ぁ-ゖァ-ヾ一-鿿！-～]{1,256}(?!${VOICING_MARK})|${CHARACTER}`,
   'gu',
@@ -27,11 +27,12 @@ const LOOKALIKES = {
   〇: '○◯⭕',
   id: '🆔',
   // Cyrillic and Greek letters.
-  a: 'а',
-  c: 'с',
-  e: 'еε',
-  i: 'іι',
-  o: 'оο',
+  a: 'аАΑ',
+  c: 'сС',
+  e: 'еЕΕ',
+  i: 'іІιΙ',
+  n: 'ИΝ',
+  o: 'оОοΟ',
   // The enclosing mark of a keycap emoji.
   '': '\u20E3',
 };
@@ -42,26 +43,31 @@ const replacementByLookalike = new Map(
 );
 const LOOKALIKE_PATTERN = new RegExp(`[${Object.values(LOOKALIKES).join('')}]`, 'gu');
 
-/** Folds like `foldText` and replaces look-alikes. Each character folds independently. */
-export function foldForScanning(text: string): string {
+/** Applies `normalizeText` to each character independently and replaces look-alikes. */
+export function normalizeForScanning(text: string): string {
   return text
-    .replace(SEGMENT_PATTERN, (segment) => foldText(segment))
+    .replace(SEGMENT_PATTERN, (segment) => normalizeText(segment))
     .replace(LOOKALIKE_PATTERN, (lookalike) => replacementByLookalike.get(lookalike) ?? lookalike);
 }
 
-/** Converts spans of `foldForScanning(sourceText)` to spans of `sourceText`. */
-export function mapToSourceSpans<T extends Span>(sourceText: string, foldedSpans: T[]): T[] {
-  // Both arrays are indexed by position in the folded text.
+/** Converts ASCII letters to lower case and katakana to hiragana. Indexes do not change. */
+export function foldCaseAndKana(normalizedText: string): string {
+  return normalizedText.replace(/[A-Zァ-ヶ]+/g, (run) => foldText(run));
+}
+
+/** Converts spans of `normalizeForScanning(sourceText)` to spans of `sourceText`. */
+export function mapToSourceSpans<T extends Span>(sourceText: string, spans: T[]): T[] {
+  // Both arrays are indexed by position in the normalized text.
   const sourceStarts: number[] = [];
   const sourceEnds: number[] = [];
   for (const { 0: character, index } of sourceText.matchAll(CHARACTER_PATTERN)) {
-    const foldedLength = foldForScanning(character).length;
-    for (let offset = 0; offset < foldedLength; offset += 1) {
+    const normalizedLength = normalizeForScanning(character).length;
+    for (let offset = 0; offset < normalizedLength; offset += 1) {
       sourceStarts.push(index);
       sourceEnds.push(index + character.length);
     }
   }
-  return foldedSpans.map((span) => ({
+  return spans.map((span) => ({
     ...span,
     start: sourceStarts[span.start] ?? 0,
     end: sourceEnds[span.end - 1] ?? sourceText.length,
