@@ -12,6 +12,7 @@ interface Context {
 
 const CONTEXT_LENGTH = 40;
 
+// The patterns match folded text, so their kana are hiragana.
 const SYMBOL = '[^a-z0-9ぁ-ゖ一-鿿]';
 const SERVICE = joinAlternatives(
   `(?<![a-z])${joinAlternatives(
@@ -54,6 +55,7 @@ const INVITATION_PATTERN = new RegExp(
   ),
 );
 
+// A prefix pattern matches the text before a token.
 const ID_LABEL_PREFIX_PATTERN = new RegExp(`${ID_LABEL}${CONNECTOR}$`);
 const SERVICE_ID_PREFIX_PATTERN = new RegExp(`${SERVICE}[ の]?${ID_LABEL} ?[は:→][ 「]?$`);
 const SERVICE_PREFIX_PATTERN = new RegExp(
@@ -68,8 +70,14 @@ const PROSE_PREFIX_PATTERN = new RegExp(`(?:[.,。!?]\\s*|(?<!my )${SERVICE}(?: 
 const CLAUSE_START_PREFIX_PATTERN =
   /(?:^|[^a-z0-9ぁ-ゖ一-鿿 「『"“,] ?|[^a-z,] |は|\b(?:as|at|under|i['’]m) )$/;
 
+const LOOKUP_VERB = joinAlternatives(
+  `(?:検索|探)して(?![みもい])|検索(?:${SYMBOL}|$)`,
+  '追加|申請|ふぉろー|ご?連絡|dm|出ます|出てきます|出るよ|やってます',
+);
+
+// A suffix pattern matches the text after a token.
 const LOOKUP_SUFFIX_PATTERN = new RegExp(
-  `^${SYMBOL}{0,3}(?:[でをにへ]|まで|宛に?)(?:${SERVICE})?(?:id|友(?:達|だち))?(?:追加|検索して(?![みもい])|探して(?![みもい])|申請|ふぉろー|ご?連絡|dm|出ます|出てきます|出るよ|やってます)`,
+  `^${SYMBOL}{0,3}(?:[でをにへ]|まで|宛に?)(?:${SERVICE})?(?:id|友(?:達|だち))?${LOOKUP_VERB}`,
 );
 const SERVICE_SUFFIX_PATTERN = new RegExp(
   `^(?: on | is my | ?[(←] ?(?:これ)?|${SYMBOL}{0,2}(?:これ)?が(?:.の)?)(?:${SERVICE}|${ID_LABEL})`,

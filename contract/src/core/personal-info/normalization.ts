@@ -41,7 +41,7 @@ const replacementByLookalike = new Map(
     Array.from(lookalikes, (lookalike) => [lookalike, replacement] as const),
   ),
 );
-const LOOKALIKE_PATTERN = new RegExp(`[${Object.values(LOOKALIKES).join('')}]`, 'gu');
+const LOOKALIKE_PATTERN = new RegExp([...replacementByLookalike.keys()].join('|'), 'g');
 
 /** Applies `normalizeText` to each character independently and replaces look-alikes. */
 export function normalizeForScanning(text: string): string {

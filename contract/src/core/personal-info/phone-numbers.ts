@@ -38,7 +38,6 @@ const DIGIT_RUN_PATTERN = new RegExp(
 const UNIT = '(?:[円年歩人件万億号%]|どる|ぽいんと| ?yen)';
 const QUANTITY_SUFFIX_PATTERN = new RegExp(`^(?:${UNIT}|:\\d)`);
 const MOBILE_DIGITS_PATTERN = /^(?:0[125-9]0|(?:00|010)?810?[5-9]0)\d{8}$/;
-const TOLL_FREE_DIGITS_PATTERN = /^0(?:120|570|990)\d{6}$/;
 const LANDLINE_DIGITS_PATTERN = /^0[1-9]\d{8}$/;
 const DATE_OR_TIME_PATTERN = /^\d\d\D+\d\d\D+\d{2,4}\D|^0\.\d+[^\d.]/;
 const DATE_OR_TIME_PREFIX_PATTERN = /\d[-./:]$/;
@@ -83,7 +82,6 @@ function isPhoneNumber(text: string, { start, end }: Span, digits: string): bool
   const prefix = text.substring(start - PREFIX_LENGTH, start);
   const isDialable =
     MOBILE_DIGITS_PATTERN.test(digits) ||
-    TOLL_FREE_DIGITS_PATTERN.test(digits) ||
     (LANDLINE_DIGITS_PATTERN.test(digits) && !isDateOrTime(prefix, spelling)) ||
     (COUNTRY_PREFIX_PATTERN.test(prefix) && !SIGNED_AMOUNTS_PATTERN.test(spelling));
   return (

@@ -9,7 +9,7 @@ const HOST_PREFIX = `(?:${DOMAIN_LABEL}\\.){1,5}`;
 
 const UNAMBIGUOUS_TLD = joinAlternatives(
   MAJOR_TLD,
-  '(?:io|cc|cn|kr|tw|hk|ru|uk|gg|ly|tk|pw|ws|icu|vip|dev|edu|gov|mobi)(?![a-z])',
+  '(?:io|cc|cn|kr|tw|hk|ru|uk|gg|ly|tk|pw|ws|icu|vip|dev|edu|gov|gle|mobi)(?![a-z])',
 );
 // These also follow a period that lacks its space: "It was fun.Love that place".
 const WORD_TLD = `${joinAlternatives(
@@ -23,6 +23,8 @@ const HOST = joinAlternatives(
   `${HOST_PREFIX}${UNAMBIGUOUS_TLD}(?:${PATH})?`,
   // t.me/example
   `${HOST_PREFIX}(?:[a-z]{2}|${WORD_TLD})${PATH}`,
+  // Any top-level domain, if the path resembles a generated key: example.bar/a1b2
+  `${HOST_PREFIX}[a-z]{3,12}(?=/[a-z]{1,30}\\d)${PATH}`,
   // example.shop, unless it is in the middle of an English sentence
   `(?<![a-z,'] |_)(?=[a-z][a-z0-9-]{3})${HOST_PREFIX}${WORD_TLD}(?! [a-z])`,
   // visit example.shop, or my-example1.shop
