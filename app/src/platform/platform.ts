@@ -1,3 +1,6 @@
+import type { ComponentType } from 'react';
+import type { RefreshControlProps } from 'react-native';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStore {
@@ -30,4 +33,5 @@ export interface Platform {
   playSelectionFeedback(): void;
   /** Tells assistive technology and font selection which language the app shows. */
   setContentLanguage(locale: string): void;
+  RefreshControl: ComponentType<RefreshControlProps>;
 }

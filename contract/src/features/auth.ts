@@ -1,6 +1,6 @@
 import { object, string, type StringSchema } from 'yup';
 import { defineEndpoint } from '../core/endpoint';
-import { LOCALES, uuidSchema } from '../core/fields';
+import { LOCALES } from '../core/fields';
 import { foldName } from '../core/text';
 import { userSchema } from './profiles';
 
@@ -52,7 +52,6 @@ export const authEndpoints = {
     }),
     response: object({
       token: string().required(),
-      accountId: uuidSchema.required(),
       /** Null until the account has a profile. */
       user: userSchema.nullable().defined(),
     }),

@@ -4,6 +4,7 @@ import { getLanguageCode } from '../common/language';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
 import { watchNetwork } from './network';
+import { RefreshControl } from './RefreshControl';
 import { createUuid } from './uuid';
 
 export const browserPlatform: Platform = {
@@ -15,6 +16,7 @@ export const browserPlatform: Platform = {
   getLanguageCode,
   createUuid,
   pickSquareImage,
+  RefreshControl,
   playSelectionFeedback() {
     // Browsers have no selection haptic.
   },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
+import { RefreshControl } from 'react-native';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
 import { pickSquareImage } from '../common/square-image';
@@ -17,6 +18,7 @@ export const phonePlatform: Platform = {
   getLanguageCode,
   createUuid: randomUUID,
   pickSquareImage,
+  RefreshControl,
   playSelectionFeedback() {
     void selectionAsync();
   },

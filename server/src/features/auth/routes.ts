@@ -37,7 +37,7 @@ export function registerAuthRoutes(context: RouteContext): void {
         .executeTakeFirstOrThrow();
       const user = await findUser(transaction.db, account.id);
       const token = await sessions.createToken(transaction, account.id, user?.role ?? 'member');
-      return { token, accountId: account.id, user };
+      return { token, user };
     });
     if (!session) throw new ApiError('code_invalid', 'Code invalid or expired');
     return session;

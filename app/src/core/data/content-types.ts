@@ -1,0 +1,18 @@
+import { experienceEndpoints, type Experience } from '@atobanashi/contract/features/experiences';
+import type { Reply } from '@atobanashi/contract/features/replies';
+
+/** Every kind of content that the entity store holds. */
+export type AnyContent = Experience | Reply;
+
+export type ContentOfKind<Kind extends AnyContent['kind']> = Extract<AnyContent, { kind: Kind }>;
+
+/** The endpoint that returns one post in full. Replies and comments are refetched with their thread. */
+export const POST_ENDPOINTS = {
+  experience: experienceEndpoints.getExperience,
+};
+
+export type PostKind = keyof typeof POST_ENDPOINTS;
+
+export function isPostKind(kind: string): kind is PostKind {
+  return kind in POST_ENDPOINTS;
+}

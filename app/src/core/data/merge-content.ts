@@ -1,0 +1,36 @@
+import type { Post } from '@atobanashi/contract/core/content';
+import type { ReactionState } from '@atobanashi/contract/features/experiences';
+import type { AnyContent } from './content-types';
+
+/** The counters of a post. They change apart from its text, so each group has its own version. */
+export type Counters = Partial<Pick<Post, 'id' | 'replyVersion' | 'replyCount'> & ReactionState>;
+
+/** Returns `content` with each group of `counters` that is at least as new as its own. */
+export function mergeCounters(content: AnyContent, counters: Counters): AnyContent {
+  const current: Counters = content;
+  const {
+    replyVersion = -1,
+    replyCount,
+    reactionVersion = -1,
+    reactionCounts,
+    myReactions = current.myReactions,
+  } = counters;
+  return {
+    ...content,
+    ...(replyVersion >= (current.replyVersion ?? 0) && { replyVersion, replyCount }),
+    ...(reactionVersion >= (current.reactionVersion ?? 0) && {
+      reactionVersion,
+      reactionCounts,
+      myReactions,
+    }),
+  } as AnyContent;
+}
+
+/** Combines two copies of one item, which may arrive in any order. An older version never wins. */
+export function mergeContent(current: AnyContent, incoming: AnyContent): AnyContent {
+  if (incoming.version < current.version) return mergeCounters(current, incoming);
+  // At an equal version a list's copy lacks the body, which the current copy may have.
+  const newest =
+    incoming.version === current.version ? ({ ...current, ...incoming } as AnyContent) : incoming;
+  return mergeCounters(mergeCounters(newest, current), incoming);
+}

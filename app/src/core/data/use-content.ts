@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccount } from '../context';
+import { loadPost } from './content-events';
+import {
+  POST_ENDPOINTS,
+  type AnyContent,
+  type ContentOfKind,
+  type PostKind,
+} from './content-types';
+import { getQueryKey } from './query-client';
+
+/** Returns an item of the entity store and keeps it live. The caller must be a MobX observer. */
+export function useContent<Kind extends AnyContent['kind']>(
+  kind: Kind,
+  id: string,
+): ContentOfKind<Kind> | undefined {
+  const { entities, live } = useAccount();
+  useEffect(() => live.watchContent(id), [live, id]);
+  return entities.getContent(kind, id);
+}
+
+export interface PostQuery<Post> {
+  /** The list's copy, without `body`, until the full post has loaded. */
+  post: Post | undefined;
+  isFetching: boolean;
+  error: Error | null;
+  refetch(): void;
+}
+
+/** Loads one post in full and keeps it live. The caller must be a MobX observer. */
+export function usePost<Kind extends PostKind>(
+  kind: Kind,
+  id: string,
+): PostQuery<ContentOfKind<Kind>> {
+  const post = useContent(kind, id);
+  const account = useAccount();
+  const { isFetching, error, refetch } = useQuery({
+    queryKey: getQueryKey(POST_ENDPOINTS[kind], { id }),
+    queryFn: () => loadPost(account, kind, id),
+    staleTime: 0,
+    meta: { isPersisted: true, holdsContentIds: true },
+  });
+
+  // A list may deliver a newer version, which replaces the loaded body with an excerpt.
+  const versionWithoutBody = post?.body === undefined ? post?.version : undefined;
+  useEffect(() => {
+    if (versionWithoutBody !== undefined) void refetch({ cancelRefetch: false });
+  }, [versionWithoutBody, refetch]);
+
+  return { post, isFetching, error, refetch: () => void refetch() };
+}

@@ -1,0 +1,33 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  MyPage: undefined;
+};
+
+/** Parameters appear in the browser's address bar, so they hold ids and never a member's text. */
+export type RootParamList = {
+  Welcome: undefined;
+  Code: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Experience: { id: string };
+  NewExperience: undefined;
+  EditExperience: { id: string };
+  EditProfile: undefined;
+  Settings: undefined;
+  Rules: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+export function useRootNavigation(): NativeStackNavigationProp<RootParamList> {
+  return useNavigation<NativeStackNavigationProp<RootParamList>>();
+}

@@ -1,0 +1,74 @@
+import {
+  EXPERIENCE_BODY_LIMIT,
+  type ExperienceInput,
+} from '@atobanashi/contract/features/experiences';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type { DraftForm } from '../../core/forms/use-draft-form';
+import { ChipField } from '../../ui/form/ChipField';
+import { Field } from '../../ui/form/Field';
+import { PostFormScreen } from '../../ui/form/PostFormScreen';
+import { TextField } from '../../ui/form/TextField';
+import { AppNameField } from './AppNameField';
+import { getAgeBandOptions, getGenderOptions } from './labels';
+import { StarInput } from './Stars';
+
+interface ExperienceFormProps {
+  title: string;
+  submitLabel: string;
+  draftForm: DraftForm<ExperienceInput>;
+}
+
+export function ExperienceForm(props: ExperienceFormProps): ReactNode {
+  const { t, i18n } = useLingui();
+  const { control } = props.draftForm.form;
+  const labels = {
+    appName: t`App you met on`,
+    partnerGender: t`Partner's gender`,
+    partnerAgeBand: t`Partner's age`,
+    satisfaction: t`Satisfaction`,
+    body: t`Impressions`,
+  };
+  return (
+    <PostFormScreen {...props} fieldLabels={labels}>
+      <AppNameField control={control} label={labels.appName} />
+      <ChipField
+        control={control}
+        name="partnerGender"
+        label={labels.partnerGender}
+        options={getGenderOptions(i18n)}
+      />
+      <ChipField
+        control={control}
+        name="partnerAgeBand"
+        label={labels.partnerAgeBand}
+        options={getAgeBandOptions(i18n)}
+      />
+      <Controller
+        control={control}
+        name="satisfaction"
+        render={({ field, fieldState }) => (
+          <Field
+            label={labels.satisfaction}
+            hint={t`Stars rate the date, never the person.`}
+            error={fieldState.error && t`Choose one`}
+          >
+            <StarInput label={labels.satisfaction} value={field.value} onChange={field.onChange} />
+          </Field>
+        )}
+      />
+      <TextField
+        control={control}
+        name="body"
+        label={labels.body}
+        limit={EXPERIENCE_BODY_LIMIT}
+        placeholder={t`Where did you go, what did you talk about, and how did you feel on the way home?`}
+        style={styles.body}
+      />
+    </PostFormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { minHeight: 180, maxHeight: 260 } });

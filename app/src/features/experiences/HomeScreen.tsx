@@ -1,0 +1,82 @@
+import { experienceEndpoints } from '@atobanashi/contract/features/experiences';
+import { useLingui } from '@lingui/react/macro';
+import { useScrollToTop } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { observer } from 'mobx-react-lite';
+import { useRef, type ReactNode } from 'react';
+import type { FlatList } from 'react-native';
+import { useAccount } from '../../core/context';
+import { useContentIds } from '../../core/data/use-paged-query';
+import { useRootNavigation } from '../../core/navigation';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Column } from '../../ui/Layout';
+import { PagedList } from '../../ui/list/PagedList';
+import { Screen } from '../../ui/Screen';
+import { ExperienceCard } from './ExperienceCard';
+import { FeedStore } from './feed-store';
+import { FeedFilterBar } from './FeedFilterBar';
+import { NewPostsPill } from './NewPostsPill';
+import { ShareExperienceButton } from './ShareExperienceButton';
+
+export const HomeScreen = observer(function HomeScreen(): ReactNode {
+  const { t } = useLingui();
+  const account = useAccount();
+  const navigation = useRootNavigation();
+  const listRef = useRef<FlatList<string>>(null);
+  useScrollToTop(listRef);
+
+  const feed = account.getStore(FeedStore);
+  const query = useContentIds(experienceEndpoints.listExperiences, feed.filters);
+  const newPostIds = query.items ? feed.getNewPostIds(query.items[0]) : [];
+
+  function showNewPosts(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    feed.dismissArrivals(newPostIds);
+    void query.refreshList();
+  }
+
+  const emptyState = feed.isFiltered ? (
+    <EmptyState
+      icon={SearchX}
+      message={t`No experiences match these filters.`}
+      action={
+        <Button variant="secondary" label={t`Clear filters`} onPress={() => feed.setFilters({})} />
+      }
+    />
+  ) : (
+    <EmptyState
+      icon={NotebookPen}
+      message={t`No experiences yet — share the first.`}
+      action={<ShareExperienceButton />}
+    />
+  );
+
+  return (
+    <Screen title={t`Atobanashi`}>
+      <FeedFilterBar />
+      <Column isFlexible>
+        <PagedList
+          listRef={listRef}
+          query={query}
+          renderItem={(id) => <ExperienceCard id={id} />}
+          emptyState={emptyState}
+          onRefresh={() => feed.dismissArrivals(newPostIds)}
+        />
+        {newPostIds.length > 0 && (
+          <NewPostsPill postCount={newPostIds.length} onPress={showNewPosts} />
+        )}
+      </Column>
+      <IconButton
+        icon={Plus}
+        label={t`Share an experience`}
+        variant="floating"
+        isDisabled={!account.canWrite}
+        onPress={() => navigation.navigate('NewExperience')}
+      />
+    </Screen>
+  );
+});

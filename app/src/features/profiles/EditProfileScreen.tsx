@@ -1,0 +1,57 @@
+import { profileEndpoints, profileInputSchema } from '@atobanashi/contract/features/profiles';
+import { useLingui } from '@lingui/react/macro';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../core/context';
+import { useSaveForm } from '../../core/forms/use-save-form';
+import type { ScreenProps } from '../../core/navigation';
+import { Button } from '../../ui/Button';
+import { SaveError } from '../../ui/form/SaveError';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { saveAvatar, type AvatarChange } from './AvatarPicker';
+import { ProfileFields } from './ProfileFields';
+
+export const EditProfileScreen = observer(function EditProfileScreen({
+  navigation,
+}: ScreenProps<'EditProfile'>): ReactNode {
+  const { t } = useLingui();
+  const account = useAccount();
+  const { user, callApi } = account;
+  const [avatarChange, setAvatarChange] = useState<AvatarChange>();
+
+  const { form, submitForm, isSaving, saveError } = useSaveForm({
+    schema: profileInputSchema,
+    defaultValues: { nickname: user.nickname, mbti: user.mbti },
+    async saveValues(values) {
+      account.setUser(await callApi(profileEndpoints.updateProfile, values));
+      if (avatarChange !== undefined) account.setUser(await saveAvatar(callApi, avatarChange));
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t`Edit profile`}
+      footer={
+        <>
+          <SaveError error={saveError} />
+          <Button
+            label={t`Save`}
+            isBusy={isSaving}
+            isDisabled={!account.canWrite}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <ProfileFields
+          control={form.control}
+          savedAvatarUrl={user.avatarUrl}
+          avatarChange={avatarChange}
+          onAvatarChange={setAvatarChange}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+});

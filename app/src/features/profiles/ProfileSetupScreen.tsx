@@ -1,0 +1,90 @@
+import {
+  profileEndpoints,
+  profileInputSchema,
+  type ProfileInput,
+} from '@atobanashi/contract/features/profiles';
+import { useLingui } from '@lingui/react/macro';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState, type ReactNode } from 'react';
+import { useApp } from '../../core/context';
+import { useSaveForm } from '../../core/forms/use-save-form';
+import { Button } from '../../ui/Button';
+import { Checkbox } from '../../ui/form/Checkbox';
+import { SaveError } from '../../ui/form/SaveError';
+import { MenuRow } from '../../ui/MenuRow';
+import { Screen, ScrollBody } from '../../ui/Screen';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useSheet } from '../../ui/sheet/SheetProvider';
+import { useToast } from '../../ui/Toast';
+import { CommunityRules } from '../auth/CommunityRules';
+import { saveAvatar, type AvatarChange } from './AvatarPicker';
+import { ProfileFields } from './ProfileFields';
+
+export function ProfileSetupScreen(): ReactNode {
+  const { t } = useLingui();
+  const { session } = useApp();
+  const { openSheet } = useSheet();
+  const showToast = useToast();
+  const [avatarChange, setAvatarChange] = useState<AvatarChange>();
+  const [isAgeConfirmed, setIsAgeConfirmed] = useState(false);
+
+  async function createProfile(values: ProfileInput): Promise<void> {
+    let user = await session.callApi(profileEndpoints.createProfile, {
+      ...values,
+      ageConfirmed: true,
+    });
+    try {
+      if (avatarChange) user = await saveAvatar(session.callApi, avatarChange);
+    } catch {
+      showToast(t`Couldn't save the image. You can add it from My page.`);
+    }
+    await session.completeProfile(user);
+  }
+
+  const { form, submitForm, isSaving, saveError } = useSaveForm({
+    schema: profileInputSchema,
+    defaultValues: { nickname: '', mbti: null },
+    saveValues: createProfile,
+  });
+
+  function showRules(): void {
+    openSheet(
+      <Sheet title={t`Community rules`}>
+        <CommunityRules />
+      </Sheet>,
+    );
+  }
+
+  return (
+    <Screen
+      title={t`Set up your profile`}
+      onBack={() => session.signOut()}
+      footer={
+        <>
+          <SaveError error={saveError} />
+          <Checkbox
+            label={t`I am 18 or over and accept the rules`}
+            isChecked={isAgeConfirmed}
+            onChange={setIsAgeConfirmed}
+          />
+          <Button
+            label={t`Get started`}
+            isBusy={isSaving}
+            isDisabled={!isAgeConfirmed}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollBody>
+        <ProfileFields
+          control={form.control}
+          savedAvatarUrl={null}
+          avatarChange={avatarChange}
+          onAvatarChange={setAvatarChange}
+        />
+        <MenuRow icon={ScrollText} label={t`Community rules`} hasChevron onPress={showRules} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import type { RootParamList } from '../core/navigation';
+import type { Session } from '../core/session';
+import { CodeScreen } from '../features/auth/CodeScreen';
+import { RulesScreen } from '../features/auth/RulesScreen';
+import { WelcomeScreen } from '../features/auth/WelcomeScreen';
+import {
+  EditExperienceScreen,
+  NewExperienceScreen,
+} from '../features/experiences/ExperienceEditorScreens';
+import { ExperienceScreen } from '../features/experiences/ExperienceScreen';
+import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
+import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
+import { SettingsScreen } from './SettingsScreen';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+export function RootNavigator({ status }: { status: Session['state']['status'] }): ReactNode {
+  return (
+    // "lastUnhandled" opens the link that a guest followed once they have signed in.
+    <Stack.Navigator
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ headerShown: false }}
+    >
+      {(status === 'signedOut' || status === 'expired') && (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Code" component={CodeScreen} />
+        </>
+      )}
+      {status === 'needsProfile' && (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {status === 'signedIn' && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Experience" component={ExperienceScreen} />
+          <Stack.Screen name="NewExperience" component={NewExperienceScreen} />
+          <Stack.Screen name="EditExperience" component={EditExperienceScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Rules" component={RulesScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import { useLingui } from '@lingui/react/macro';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../core/navigation';
+import { SignOutRow } from '../features/auth/SignOutRow';
+import { Column } from '../ui/Layout';
+import { MenuRow } from '../ui/MenuRow';
+import { Screen, ScrollBody } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { LanguageRow } from './LanguageRow';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Screen title={t`Settings`}>
+      <ScrollBody>
+        <SettingsGroup title={t`This device`}>
+          <LanguageRow />
+        </SettingsGroup>
+        <SettingsGroup title={t`Community`}>
+          <MenuRow
+            icon={ScrollText}
+            label={t`Community rules`}
+            hasChevron
+            onPress={() => navigation.navigate('Rules')}
+          />
+        </SettingsGroup>
+        <SettingsGroup title={t`Account`}>
+          <SignOutRow />
+        </SettingsGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function SettingsGroup({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Column>
+      <Text role="heading" aria-level={2} variant="label" color="textMuted">
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabParamList } from '../core/navigation';
+import { HomeScreen } from '../features/experiences/HomeScreen';
+import { Icon } from '../ui/Icon';
+import { useColors } from '../ui/theme';
+import { COLUMN_WIDTH } from '../ui/tokens';
+import { MyPageScreen } from './MyPageScreen';
+
+const TAB_BAR_HEIGHT = 58;
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function getTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} size={24} color={focused ? 'accent' : 'textMuted'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={getTabOptions(t`Home`, House)} />
+      <Tab.Screen
+        name="MyPage"
+        component={MyPageScreen}
+        options={getTabOptions(t`My page`, UserRound)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', elevation: 0 },
+  label: { fontSize: 10, lineHeight: 15, fontWeight: '600' },
+});

@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootParamList } from '../core/navigation';
+
+/** The address of each screen, in the browser and in deep links. `/app` keeps them clear of the API. */
+export function createLinking(serverUrl: string): LinkingOptions<RootParamList> {
+  return {
+    prefixes: ['atobanashi://', serverUrl],
+    config: {
+      path: 'app',
+      // Puts the tabs beneath a linked screen, so that Back has somewhere to go.
+      initialRouteName: 'Tabs',
+      screens: {
+        Welcome: 'welcome',
+        Code: 'code',
+        ProfileSetup: 'setup',
+        Tabs: {
+          screens: {
+            Home: 'home',
+            MyPage: 'me',
+          },
+        },
+        NewExperience: 'experiences/new',
+        Experience: 'experiences/:id',
+        EditExperience: 'experiences/:id/edit',
+        EditProfile: 'me/edit',
+        Settings: 'settings',
+        Rules: 'rules',
+      },
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { layoutStyles, Row } from './Layout';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { RADIUS, SPACE } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'radio',
+  icon,
+  trailingIcon,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={layoutStyles.shrinkable}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text
+          variant="label"
+          color={color}
+          style={[layoutStyles.shrinkable, !isSelected && styles.regular]}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  label: string;
+  options: ChipOption<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+/** A choice of one among a few short options. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={label} isWrapping style={useStyles().group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { columnGap: SPACE.sm },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
+  regular: { fontWeight: '400' },
+}));

@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from './theme';
+import type { ColorName } from './tokens';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  fill?: ColorName;
+}
+
+/** A decorative icon. The control around it carries the label. */
+export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph
+        size={size}
+        color={colors[color]}
+        fill={fill ? colors[fill] : 'none'}
+        strokeWidth={1.75}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { ChipOption } from './Chip';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { SPACE } from './tokens';
+import { Touchable } from './Touchable';
+
+interface SegmentTabsProps<Value> {
+  options: ChipOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** Switches between the lists of one screen. */
+export function SegmentTabs<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentTabsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.tabs}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <Text variant="label" color={isSelected ? 'text' : 'textMuted'} isCentered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  tabs: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  tab: {
+    flexGrow: 1,
+    paddingHorizontal: SPACE.sm,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  selected: { borderBottomColor: colors.accent },
+}));

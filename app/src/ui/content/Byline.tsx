@@ -1,0 +1,49 @@
+import type { Content } from '@atobanashi/contract/core/content';
+import { useLingui } from '@lingui/react/macro';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../Avatar';
+import { Column, Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { SPACE, TOUCH_TARGET_SIZE } from '../tokens';
+import { formatRelativeTime } from './relative-time';
+
+interface BylineProps {
+  content: Content & { edited?: boolean };
+  menu: ReactNode;
+}
+
+/** Who wrote a piece of content and when, and whether moderation has hidden it. */
+export function Byline({ content, menu }: BylineProps): ReactNode {
+  const { t, i18n } = useLingui();
+  const { author } = content;
+  const details = [
+    author?.mbti,
+    formatRelativeTime(i18n, content.createdAt),
+    content.edited && t`edited`,
+  ];
+  return (
+    <Column gap="sm">
+      <Row gap="md" style={styles.row}>
+        <Avatar author={author} />
+        <Column isFlexible>
+          <Text variant="label" color={author ? 'text' : 'textMuted'} numberOfLines={1}>
+            {author?.nickname ?? t`Deleted user`}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {menu}
+      </Row>
+      {content.status === 'hidden' && (
+        <Notice isError icon={EyeOff} message={t`Hidden by moderation`} />
+      )}
+    </Column>
+  );
+}
+
+// The negative margin aligns the menu's icon, and not its larger touch target, with the page margin.
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET_SIZE, marginRight: -SPACE.md } });

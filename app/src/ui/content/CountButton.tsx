@@ -1,0 +1,63 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface CountButtonProps {
+  icon: LucideIcon;
+  label: string;
+  count: number;
+  onPress(): void;
+  /** Makes the button a toggle. */
+  isOn?: boolean;
+  isDisabled?: boolean;
+  showsLabel?: boolean;
+}
+
+/** An icon with a count, such as a reaction. */
+export function CountButton({
+  icon,
+  label,
+  count,
+  onPress,
+  isOn,
+  isDisabled,
+  showsLabel,
+}: CountButtonProps): ReactNode {
+  const color = isOn ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-label={`${label} ${count}`}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={showsLabel && styles.labelled}
+    >
+      <Row gap="xs">
+        <Icon
+          icon={icon}
+          size={showsLabel ? 24 : 20}
+          color={color}
+          fill={isOn ? 'illustration' : undefined}
+        />
+        <Text variant={showsLabel ? 'label' : 'caption'} color={color} style={styles.count}>
+          {count}
+        </Text>
+      </Row>
+      {showsLabel && (
+        <Text variant="caption" color={color} isCentered>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  labelled: { flexGrow: 1, alignItems: 'center', gap: 2, minHeight: 64 },
+  count: { fontVariant: ['tabular-nums'] },
+});

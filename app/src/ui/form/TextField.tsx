@@ -1,0 +1,77 @@
+import type { TextLimit } from '@atobanashi/contract/core/fields';
+import { countCharacters } from '@atobanashi/contract/core/text';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { describeTextError } from '../error-messages';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { Field } from './Field';
+import { TextInput, type TextInputProps } from './TextInput';
+
+interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
+  control: Control<Values>;
+  name: Path<Values>;
+  /** Adds a live count, and makes the field multiline if the limit is. */
+  limit?: TextLimit;
+  hint?: string;
+  /** Makes a compact field with this button at its right and no visible label. */
+  sendButton?: ReactNode;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  limit,
+  hint,
+  sendButton,
+  style,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps<Values>): ReactNode {
+  const { t } = useLingui();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const text: string = value ?? '';
+  const characterCount = countCharacters(text);
+  const isCompact = sendButton !== undefined;
+
+  const counter = limit && (!isCompact || characterCount > 0) && (
+    <Text variant="caption" color={characterCount > limit.max ? 'danger' : 'textMuted'}>
+      {`${characterCount}/${limit.max}`}
+    </Text>
+  );
+  return (
+    <Field
+      label={isCompact ? undefined : inputProps.label}
+      hint={hint}
+      error={error && t(describeTextError(error.type, text, limit))}
+      counter={counter}
+    >
+      <Row gap="sm" style={styles.row}>
+        <TextInput
+          {...inputProps}
+          ref={ref}
+          value={text}
+          multiline={limit?.isMultiline}
+          isInvalid={error !== undefined}
+          onBlur={onBlur}
+          onChangeText={(changedText) => {
+            onChange(changedText);
+            onChangeText?.(changedText);
+          }}
+          style={[styles.input, style]}
+        />
+        {sendButton}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-end' },
+  input: { flex: 1, minWidth: 0 },
+});

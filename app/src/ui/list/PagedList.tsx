@@ -1,0 +1,132 @@
+import { useLingui } from '@lingui/react/macro';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { observer } from 'mobx-react-lite';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useApp } from '../../core/context';
+import type { PagedQuery } from '../../core/data/use-paged-query';
+import { Button } from '../Button';
+import { Divider } from '../Layout';
+import { LoadError } from '../LoadError';
+import { Notice } from '../Notice';
+import { useColors } from '../theme';
+import { Skeleton } from './Skeleton';
+
+type ListItem = string | { id: string };
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem(item: Item): ReactElement;
+  emptyState: ReactElement;
+  /** Scrolls with the list, and stays while it loads. */
+  header?: ReactElement;
+  listRef?: Ref<FlatList<Item>>;
+  /** Called on pull to refresh, to reload what the header shows. */
+  onRefresh?(): void;
+  onContentSizeChange?(width: number, height: number): void;
+}
+
+function getItemKey(item: ListItem): string {
+  return typeof item === 'string' ? item : item.id;
+}
+
+/** A list with paging, pull to refresh, and its loading, empty, error and offline states. */
+export const PagedList = observer(function PagedList<Item extends ListItem>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+  listRef,
+  onRefresh,
+  onContentSizeChange,
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useLingui();
+  const colors = useColors();
+  const { connectivity, platform } = useApp();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [endReachedAt, setEndReachedAt] = useState<string>();
+  const { items, error, hasNextPage, isFetching } = query;
+
+  // Derived from state, so that reaching the end during a refetch still loads the next page after it.
+  const position = `${query.key}:${items?.length}`;
+  const isAtEnd = endReachedAt === position || items?.length === 0;
+  const shouldFetchNextPage = isAtEnd && hasNextPage && !isFetching && !error;
+  const fetchNextPage = useEffectEvent(query.fetchNextPage);
+  useEffect(() => {
+    if (shouldFetchNextPage) fetchNextPage();
+  }, [shouldFetchNextPage]);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    setEndReachedAt(undefined);
+    onRefresh?.();
+    await query.refreshList();
+    setIsRefreshing(false);
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (items && !hasNextPage) return emptyState;
+    return error && !isFetching ? (
+      <LoadError error={error} onRetry={query.retryFetch} />
+    ) : (
+      <Skeleton />
+    );
+  }
+
+  return (
+    <>
+      {items && error && connectivity.isOnline && (
+        <Notice
+          isBanner
+          icon={CloudOff}
+          message={t`Couldn't load the latest.`}
+          action={
+            <Button
+              variant="plain"
+              label={t`Retry`}
+              isBusy={isFetching}
+              onPress={query.retryFetch}
+            />
+          }
+        />
+      )}
+      <FlatList
+        key={query.key}
+        ref={listRef}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={({ item }) => renderItem(item)}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={hasNextPage && !error ? <Skeleton entryCount={1} /> : null}
+        onEndReached={() => setEndReachedAt(position)}
+        onEndReachedThreshold={1.5}
+        onContentSizeChange={onContentSizeChange}
+        initialNumToRender={6}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <platform.RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshList}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+    </>
+  );
+});
+
+// Lets the last entry scroll clear of a floating button.
+const styles = StyleSheet.create({ content: { paddingBottom: 96 } });

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ChipGroup, type ChipOption } from '../Chip';
+import { Sheet } from './Sheet';
+import { useSheet } from './SheetProvider';
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: ChipOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** Picks one option and closes. */
+export function ChoiceSheet<Value>({ onChange, ...choice }: ChoiceProps<Value>): ReactNode {
+  const { closeSheet } = useSheet();
+
+  function selectValue(value: Value): void {
+    closeSheet();
+    onChange(value);
+  }
+
+  return (
+    <Sheet title={choice.label}>
+      <ChipGroup {...choice} onChange={selectValue} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,72 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../IconButton';
+import { layoutStyles, Row } from '../Layout';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../tokens';
+import { Touchable } from '../Touchable';
+import { useSheet } from './SheetProvider';
+
+interface SheetProps {
+  title: string;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ title, footer, children }: SheetProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { closeSheet } = useSheet();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.overlay, { paddingTop: insets.top + SPACE.xl }]}
+    >
+      <View
+        onAccessibilityEscape={closeSheet}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <Row style={styles.header}>
+          <Text role="heading" variant="heading" style={layoutStyles.flexible}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t`Close`} variant="muted" onPress={closeSheet} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+      {/* Last in order, so that focus starts inside the sheet. */}
+      <Touchable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingLeft: SPACE.page, paddingRight: SPACE.sm, paddingTop: SPACE.md },
+  body: { gap: SPACE.lg, padding: SPACE.page, paddingTop: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.page, paddingBottom: SPACE.lg },
+}));

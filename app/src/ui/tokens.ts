@@ -1,0 +1,59 @@
+export const LIGHT_COLORS = {
+  background: '#FBF7F1',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F2EBE1',
+  divider: '#E6DDD0',
+  outline: '#94887B',
+  text: '#26201D',
+  textMuted: '#6B6058',
+  accent: '#BC3D2C',
+  onAccent: '#FFFFFF',
+  accentMuted: '#FDEDE8',
+  illustration: '#F7B5A4',
+  star: '#C27C00',
+  danger: '#A81D32',
+  success: '#2B6B4A',
+  successMuted: '#E4F1E8',
+  scrim: 'rgba(38, 32, 29, 0.45)',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  background: '#161312',
+  surface: '#221E1C',
+  surfaceMuted: '#2D2825',
+  divider: '#38322E',
+  outline: '#7D726A',
+  text: '#F3EDE6',
+  textMuted: '#B3A89F',
+  accent: '#FF8F7A',
+  onAccent: '#2A0F0A',
+  accentMuted: '#3F241F',
+  illustration: '#8A4436',
+  star: '#F5B940',
+  danger: '#FF9AA5',
+  success: '#86D1A6',
+  successMuted: '#1D3227',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+/** Grounds for a white initial, in both themes. */
+export const AVATAR_COLORS = [
+  '#B0533F',
+  '#94661C',
+  '#5F7637',
+  '#357766',
+  '#3F6F96',
+  '#6B62A3',
+  '#99548A',
+  '#7D6655',
+];
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const RADIUS = { tag: 6, control: 12, sheet: 20, full: 999 } as const;
+export const TOUCH_TARGET_SIZE = 44;
+export const COLUMN_WIDTH = 640;
+export const ANIMATION_MS = 200;
+export const RAISED_SHADOW = '0 4px 14px rgba(60, 30, 20, 0.22)';
