@@ -90,8 +90,8 @@ function createStationLayers(tier: (typeof STATION_TIERS)[number]): LayerSpecifi
         // With no `glyphs` URL, maplibre-gl reads this as a CSS font family.
         'text-font': ['sans-serif'],
         'text-size': interpolateByZoom(6, tier.textSize - 2, 16, tier.textSize + 2),
-        'text-anchor': 'top',
-        'text-offset': [0, 0.6],
+        'text-variable-anchor': ['top', 'bottom', 'right', 'left'],
+        'text-radial-offset': 0.6,
         'text-padding': 6,
         'symbol-sort-key': ['-', 0, LINE_COUNT],
       },

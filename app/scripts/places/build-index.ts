@@ -1,9 +1,9 @@
-import { isKana, toKatakana, toRomaji } from 'wanakana';
+import { toRomaji } from 'wanakana';
 
-import type { PlaceIndex, PlaceRow } from '../../src/features/spots/places/place-index';
+import type { PlaceIndexFile, PlaceRow } from '../../src/features/spots/places/place-index';
 import { joinSearchKeys } from '../../src/features/spots/places/search-key';
 import { loadCuratedPlaces } from './curated-places';
-import { guessReadings, loadTokenizer, type NameTokenizer } from './readings';
+import { guessReadings, hasKanji, loadTokenizer, type NameTokenizer } from './readings';
 import type { SourcePlace } from './source-place';
 import { loadStations } from './stations';
 import { loadTowns } from './towns';
@@ -13,13 +13,12 @@ const COORDINATE_DIGITS = 4;
 
 function createKeys(tokenizer: NameTokenizer, place: SourcePlace): string {
   const name = place.kind === 'station' ? place.name.replace(/駅$/, '') : place.name;
-  const readings = guessReadings(tokenizer, name).filter((reading) => isKana(reading));
-  const names = [name, ...place.aliases, ...readings];
-  const romajiNames = names.filter((it) => isKana(it)).map((kana) => toRomaji(toKatakana(kana)));
+  const names = [name, ...place.aliases, ...guessReadings(tokenizer, name)];
+  const romajiNames = names.filter((text) => !hasKanji(text)).map((kana) => toRomaji(kana));
   return joinSearchKeys([...names, ...romajiNames]);
 }
 
-export async function buildPlaceIndex(): Promise<PlaceIndex> {
+export async function buildPlaceIndex(): Promise<PlaceIndexFile> {
   const tokenizer = await loadTokenizer();
   const places = [...loadCuratedPlaces(), ...loadStations(), ...loadTowns(tokenizer)];
   const details = [...new Set(places.map(({ detail }) => detail))].sort();

@@ -11,6 +11,7 @@ interface CuratedPlace extends SourcePlace {
 const TABLES = [
   { fileName: 'areas.txt', kind: 'area', size: 200 },
   { fileName: 'landmarks.txt', kind: 'landmark', size: 150 },
+  { fileName: 'wards.txt', kind: 'town', size: 140 },
   { fileName: 'new-stations.txt', kind: 'station', size: 20 },
 ] as const;
 

@@ -1,6 +1,6 @@
 import { createPlace, type Place } from './place';
 
-/** A tuple, because field names would be a third of the file. */
+/** A tuple, so that the file does not repeat field names 11,000 times. */
 export type PlaceRow = [
   /** Every search key of the place, as `joinSearchKeys` returns them. */
   keys: string,
@@ -13,16 +13,48 @@ export type PlaceRow = [
   lon: number,
 ];
 
-export interface PlaceIndex {
+export interface PlaceIndexFile {
   details: string[];
   /** Sorted by descending size. */
   rows: PlaceRow[];
 }
 
-/** Loads the bundled index. Its keys are precomputed, so loading needs no further work. */
+export interface PlaceIndex extends PlaceIndexFile {
+  /** The keys of all rows in one string, so that a native `indexOf` does the scanning. */
+  keyText: string;
+  /** For each row, the offset in `keyText` at which its keys end. */
+  keyEndOffsets: number[];
+}
+
+let cachedIndex: PlaceIndex | undefined;
+
+function createPlaceIndex(file: PlaceIndexFile): PlaceIndex {
+  const rowKeys = file.rows.map((row) => row[0]);
+  let offset = 0;
+  const keyEndOffsets = rowKeys.map((keys) => (offset += keys.length));
+  return { ...file, keyText: rowKeys.join(''), keyEndOffsets };
+}
+
+/** Loads the bundled index on first use. A failed load is retried by the next call. */
 export async function loadPlaceIndex(): Promise<PlaceIndex> {
   const indexModule = await import('./place-index.generated.json');
-  return indexModule.default as PlaceIndex;
+  cachedIndex ??= createPlaceIndex(indexModule.default as PlaceIndexFile);
+  return cachedIndex;
+}
+
+/** Returns the rows with a key that contains `key`, biggest first. */
+export function findRowsContaining(index: PlaceIndex, key: string): PlaceRow[] {
+  if (key === '') return [];
+  const { rows, keyText, keyEndOffsets } = index;
+  const foundRows: PlaceRow[] = [];
+  let matchOffset = keyText.indexOf(key);
+  for (let rowIndex = 0; matchOffset !== -1; rowIndex += 1) {
+    const endOffset = keyEndOffsets[rowIndex] as number;
+    if (matchOffset >= endOffset) continue;
+    foundRows.push(rows[rowIndex] as PlaceRow);
+    matchOffset = keyText.indexOf(key, endOffset);
+  }
+  return foundRows;
 }
 
 export function decodePlace(index: PlaceIndex, row: PlaceRow): Place {

@@ -30,10 +30,13 @@ function createKeyRanker(key: string): (keys: string) => number {
   };
 }
 
-/** Station keys carry no 駅, so stations are ranked against `term` without that suffix. */
+/** Returns the search key of `term` without a suffix such as 駅, which station keys omit. */
+export function createStationKey(term: string): string {
+  return createSearchKey(foldName(term).replace(STATION_SUFFIX_PATTERN, '$1'));
+}
+
 export function createRanker(term: string): Ranker {
-  const stationName = foldName(term).replace(STATION_SUFFIX_PATTERN, '$1');
-  const rankStation = createKeyRanker(createSearchKey(stationName));
+  const rankStation = createKeyRanker(createStationKey(term));
   const rankOther = createKeyRanker(createSearchKey(term));
   return (keys, kind) => (kind === 'station' ? rankStation(keys) : rankOther(keys));
 }

@@ -2,8 +2,8 @@ import { foldText } from '@atobanashi/contract/core/text';
 
 import { getDistanceMeters } from './distance';
 import type { Place } from './place';
-import { decodePlace, type PlaceIndex, type PlaceRow } from './place-index';
-import { createRanker, MAX_RESULT_COUNT, RANK, type Match } from './ranking';
+import { decodePlace, findRowsContaining, type PlaceIndex, type PlaceRow } from './place-index';
+import { createRanker, createStationKey, MAX_RESULT_COUNT, RANK, type Match } from './ranking';
 
 // Each word costs up to two scans of the index.
 const MAX_WORD_COUNT = 4;
@@ -12,16 +12,21 @@ const MAX_WORD_COUNT = 4;
 const AREA_RADIUS_METERS: Record<Place['kind'], number> = {
   prefecture: 80_000,
   town: 20_000,
-  area: 5_000,
-  station: 3_000,
+  area: 2_000,
+  station: 1_500,
   landmark: 1_000,
   spot: 0,
 };
 
 const WORD_SEPARATOR_PATTERN = /[\s,、・/()]+/;
-// Latin letters are excluded, because most Latin words start with some short station name.
-const JAPANESE_PREFIX_PATTERN = /^[ぁ-ゖー々一-鿿]{2,8}/;
+const OPERATOR_PREFIX_PATTERN = /^(?:jr|地下鉄)/;
+const DIRECTIONS_SUFFIX_PATTERN = /(?:[東西南北]口|中央口|改札|の?(?:周辺|付近|近く)|えりあ|店)$/;
+// Kanji or kana only, because most Latin words start or end with some short station name.
+const EMBEDDED_NAME_PATTERN = /^[ぁ-ゖー々一-鿿]+$/;
 const SHORT_KANA_PATTERN = /^[ぁ-ゖー]{1,3}$/;
+const MAX_EMBEDDED_NAME_LENGTH = 8;
+// Common nouns that are also the whole name of a small station.
+const GENERIC_WORDS = ['公園', '市場', '大学', '学校', '中央', '神社', '温泉', '海岸', '大橋'];
 
 /** Returns the biggest places of each rank for `term`, among the rows that `isEligible` accepts. */
 function findMatches(
@@ -32,19 +37,20 @@ function findMatches(
   const rankPlace = createRanker(term);
   const matches: Match[] = [];
   const countsByRank: number[] = [];
-  // Rows are read by position, because destructuring runs an iterator per row on Hermes.
-  index.rows.forEach((row) => {
+  for (const row of findRowsContaining(index, createStationKey(term))) {
+    // Fields are read by position, because destructuring runs an iterator per row on Hermes.
     const rank = rankPlace(row[0], row[2]);
-    if (rank === RANK.none) return;
     const matchCount = countsByRank[rank] ?? 0;
-    if (matchCount === MAX_RESULT_COUNT || !isEligible(row)) return;
+    if (rank === RANK.none || matchCount === MAX_RESULT_COUNT || !isEligible(row)) continue;
     countsByRank[rank] = matchCount + 1;
     matches.push({ place: decodePlace(index, row), rank, size: row[1] });
-  });
+  }
   return matches;
 }
 
-function findExactMatches(index: PlaceIndex, term: string): Match[] {
+/** Returns the places whose whole name is `term`. */
+function findNamesakes(index: PlaceIndex, term: string): Match[] {
+  if (GENERIC_WORDS.includes(term)) return [];
   return findMatches(index, term).filter(({ rank }) => rank === RANK.exact);
 }
 
@@ -59,14 +65,21 @@ function findMatchesInAreas(index: PlaceIndex, term: string, areas: Place[]): Ma
   });
 }
 
-/** Splits unspaced text after its longest leading place name: 名古屋の栄 gives 名古屋 and 栄. */
-function splitAfterPlaceName(index: PlaceIndex, text: string): string[] {
-  const prefix = JAPANESE_PREFIX_PATTERN.exec(text)?.[0] ?? '';
-  for (let length = prefix.length; length >= 2; length -= 1) {
-    const name = text.slice(0, length);
-    if (!SHORT_KANA_PATTERN.test(name) && findExactMatches(index, name).length > 0) {
-      return [name, text.slice(length).replace(/^の/, '')];
-    }
+function isEmbeddedPlaceName(index: PlaceIndex, text: string): boolean {
+  return (
+    EMBEDDED_NAME_PATTERN.test(text) &&
+    !SHORT_KANA_PATTERN.test(text) &&
+    findNamesakes(index, text).length > 0
+  );
+}
+
+/** Splits off the longest place name at either end of `text`, as in 名古屋の栄 or アトレ恵比寿. */
+function splitAtPlaceName(index: PlaceIndex, text: string): string[] {
+  for (let length = Math.min(text.length, MAX_EMBEDDED_NAME_LENGTH); length >= 2; length -= 1) {
+    const head = text.slice(0, length);
+    if (isEmbeddedPlaceName(index, head)) return [head, text.slice(length).replace(/^の/, '')];
+    const tail = text.slice(-length);
+    if (isEmbeddedPlaceName(index, tail)) return [text.slice(0, -length), tail];
   }
   return [text];
 }
@@ -75,19 +88,24 @@ function splitAfterPlaceName(index: PlaceIndex, text: string): string[] {
 function searchWords(index: PlaceIndex, words: string[]): Match[] {
   const terms = words
     .map((word) => {
-      const namesakes = findExactMatches(index, word);
+      const namesakes = findNamesakes(index, word);
       return { word, namesakes, size: namesakes[0]?.size ?? 0 };
     })
-    .sort((a, b) => a.size - b.size);
+    // A single character (the 坂 of 北野坂) names a place mostly by chance, so it is tried last.
+    .sort((a, b) => Number(a.word.length === 1) - Number(b.word.length === 1) || a.size - b.size);
   const areaTerms = terms.filter(({ namesakes }) => namesakes.length > 0);
+  // No indexed place matches "渋谷 カフェ", but 渋谷 takes the map to the right area.
+  const areaMatches = (areaTerms[0]?.namesakes ?? []).map((match) => ({
+    ...match,
+    rank: RANK.partial,
+  }));
 
   for (const term of terms) {
     const areas = areaTerms.find((other) => other !== term)?.namesakes.map(({ place }) => place);
     const matches = areas ? findMatchesInAreas(index, term.word, areas) : [];
-    if (matches.length > 0) return matches;
+    if (matches.length > 0) return [...matches, ...areaMatches];
   }
-  // No indexed place matches "渋谷 カフェ", but 渋谷 takes the map to the right area.
-  return (areaTerms[0]?.namesakes ?? []).map((match) => ({ ...match, rank: RANK.partial }));
+  return areaMatches;
 }
 
 /** Searches for `query` as one name and, if nothing matches, as an area and a name. */
@@ -96,8 +114,11 @@ export function searchIndex(index: PlaceIndex, query: string): Match[] {
   if (matches.length > 0) return matches;
 
   const words = foldText(query)
+    .replace(OPERATOR_PREFIX_PATTERN, '')
+    .replace(DIRECTIONS_SUFFIX_PATTERN, '')
+    .replace(/駅前$/, '駅')
     .split(WORD_SEPARATOR_PATTERN)
     .filter((word) => word !== '')
     .slice(0, MAX_WORD_COUNT);
-  return searchWords(index, words.length > 1 ? words : splitAfterPlaceName(index, words.join('')));
+  return searchWords(index, words.length > 1 ? words : splitAtPlaceName(index, words.join('')));
 }

@@ -21,6 +21,7 @@ const JAPANESE_RULES: Rule[] = [
   [/(.)々/g, '$1$1'],
   // A particle inside a name is often unwritten: 三ノ宮 and 三宮, 四ツ谷 and 四谷, 市ケ谷 and 市谷.
   [/([一-鿿\d])[のがけつっ](?=[一-鿿\d]|$)/g, '$1'],
+  [/通り/g, '通'],
   [/ゔぁ/g, 'ば'],
   [/ゔぃ/g, 'び'],
   [/ゔぇ/g, 'べ'],
