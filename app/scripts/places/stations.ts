@@ -11,7 +11,7 @@ interface Station extends Coordinates {
 }
 
 const SAME_STATION_METERS = 450;
-const NEIGHBORHOOD_DEGREES = 0.01;
+const GRID_CELL_DEGREES = 0.007;
 const SIZE_PER_LINE = 10;
 const SHOWN_LINE_COUNT = 2;
 
@@ -65,20 +65,37 @@ function applyAliases(stations: Station[]): void {
   }
 }
 
+function getGridCell({ lat, lon }: Coordinates, rowOffset = 0, columnOffset = 0): string {
+  const row = Math.floor(lat / GRID_CELL_DEGREES) + rowOffset;
+  const column = Math.floor(lon / GRID_CELL_DEGREES) + columnOffset;
+  return `${row},${column}`;
+}
+
+/** Counts, for each grid cell, the stations in it and in the eight cells around it. */
+function countNearbyStations(stations: Station[]): Map<string, number> {
+  const countsByCell = new Map<string, number>();
+  for (const station of stations) {
+    for (const rowOffset of [-1, 0, 1]) {
+      for (const columnOffset of [-1, 0, 1]) {
+        const cell = getGridCell(station, rowOffset, columnOffset);
+        countsByCell.set(cell, (countsByCell.get(cell) ?? 0) + 1);
+      }
+    }
+  }
+  return countsByCell;
+}
+
 /** The source has no passenger counts, so size grows with lines and with stations nearby. */
-function estimateSize(station: Station, stations: Station[]): number {
-  const neighbors = stations.filter(
-    ({ lat, lon }) =>
-      Math.abs(lat - station.lat) < NEIGHBORHOOD_DEGREES &&
-      Math.abs(lon - station.lon) < NEIGHBORHOOD_DEGREES,
-  );
-  return SIZE_PER_LINE * station.lineNames.length ** 1.5 * Math.sqrt(neighbors.length);
+function estimateSize(station: Station, nearbyCounts: Map<string, number>): number {
+  const nearbyCount = nearbyCounts.get(getGridCell(station)) ?? 1;
+  return Math.round(SIZE_PER_LINE * Math.sqrt(station.lineNames.length ** 3 * nearbyCount));
 }
 
 export function loadStations(): SourcePlace[] {
   const stations = mergeStationRecords();
   applyRenames(stations);
   applyAliases(stations);
+  const nearbyCounts = countNearbyStations(stations);
   return stations
     .filter(({ lineNames }) => lineNames.length > 0)
     .map((station) => ({
@@ -88,6 +105,6 @@ export function loadStations(): SourcePlace[] {
       lat: station.lat,
       lon: station.lon,
       aliases: station.aliases,
-      size: estimateSize(station, stations),
+      size: estimateSize(station, nearbyCounts),
     }));
 }

@@ -37,8 +37,9 @@ function createPlaceIndex(file: PlaceIndexFile): PlaceIndex {
 
 /** Loads the bundled index on first use. A failed load is retried by the next call. */
 export async function loadPlaceIndex(): Promise<PlaceIndex> {
+  if (cachedIndex) return cachedIndex;
   const indexModule = await import('./place-index.generated.json');
-  cachedIndex ??= createPlaceIndex(indexModule.default as PlaceIndexFile);
+  cachedIndex = createPlaceIndex(indexModule.default as PlaceIndexFile);
   return cachedIndex;
 }
 

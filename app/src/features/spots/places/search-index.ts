@@ -91,9 +91,11 @@ function searchWords(index: PlaceIndex, words: string[]): Match[] {
       const namesakes = findNamesakes(index, word);
       return { word, namesakes, size: namesakes[0]?.size ?? 0 };
     })
-    // A single character (the 坂 of 北野坂) names a place mostly by chance, so it is tried last.
-    .sort((a, b) => Number(a.word.length === 1) - Number(b.word.length === 1) || a.size - b.size);
-  const areaTerms = terms.filter(({ namesakes }) => namesakes.length > 0);
+    .sort((a, b) => a.size - b.size);
+  // A single character (the 坂 of 北野坂) names a place mostly by chance, so it is tried last.
+  const areaTerms = terms
+    .filter(({ namesakes }) => namesakes.length > 0)
+    .sort((a, b) => Number(a.word.length === 1) - Number(b.word.length === 1));
   // No indexed place matches "渋谷 カフェ", but 渋谷 takes the map to the right area.
   const areaMatches = (areaTerms[0]?.namesakes ?? []).map((match) => ({
     ...match,
