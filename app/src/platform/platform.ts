@@ -29,6 +29,11 @@ export interface Platform {
   createUuid(): string;
   /** Returns a square JPEG of at most `size` pixels a side, or null if the member cancels. */
   pickSquareImage(size: number): Promise<PickedImage | null>;
+  /**
+   * Opens an http, https, tel or mailto URL in the app that the system assigns to it. Rejects for
+   * any other scheme, and if the device has no such app.
+   */
+  openLink(url: string): Promise<void>;
   /** Gives a light haptic tick where the device has one. */
   playSelectionFeedback(): void;
   /** Tells assistive technology and font selection which language the app shows. */

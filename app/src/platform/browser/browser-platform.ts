@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
+import { openLink } from '../common/open-link';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
 import { watchNetwork } from './network';
@@ -16,6 +17,7 @@ export const browserPlatform: Platform = {
   getLanguageCode,
   createUuid,
   pickSquareImage,
+  openLink,
   RefreshControl,
   playSelectionFeedback() {
     // Browsers have no selection haptic.

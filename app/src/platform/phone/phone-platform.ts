@@ -4,6 +4,7 @@ import { selectionAsync } from 'expo-haptics';
 import { RefreshControl } from 'react-native';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
+import { openLink } from '../common/open-link';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
 import { watchNetwork } from './network';
@@ -18,6 +19,7 @@ export const phonePlatform: Platform = {
   getLanguageCode,
   createUuid: randomUUID,
   pickSquareImage,
+  openLink,
   RefreshControl,
   playSelectionFeedback() {
     void selectionAsync();
