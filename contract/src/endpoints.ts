@@ -2,6 +2,7 @@ import type { Endpoint } from './core/endpoint';
 import { authEndpoints } from './features/auth';
 import { experienceEndpoints } from './features/experiences';
 import { profileEndpoints } from './features/profiles';
+import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
 import { systemEndpoints } from './features/system';
 
@@ -10,6 +11,7 @@ export const allEndpoints = {
   ...authEndpoints,
   ...experienceEndpoints,
   ...profileEndpoints,
+  ...questionEndpoints,
   ...replyEndpoints,
   ...systemEndpoints,
 } satisfies Record<string, Endpoint>;

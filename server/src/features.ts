@@ -4,6 +4,7 @@ import { purgeExpiredRowsJob } from './features/auth/jobs';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerExperienceRoutes } from './features/experiences/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
+import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
 import { registerSystemRoutes } from './features/system/routes';
 
@@ -11,6 +12,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerAuthRoutes(context);
   registerExperienceRoutes(context);
   registerProfileRoutes(context);
+  registerQuestionRoutes(context);
   registerReplyRoutes(context);
   registerSystemRoutes(context);
 }

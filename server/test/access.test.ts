@@ -24,6 +24,7 @@ const ROUTES_WITHOUT_PROFILE = ['POST /auth/sign-out', 'POST /me'];
 const WRITES_WHILE_SUSPENDED = [
   'DELETE /experiences/:id',
   'DELETE /me/avatar',
+  'DELETE /questions/:id',
   'DELETE /replies/:id',
 ];
 

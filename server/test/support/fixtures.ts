@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import type { ExperienceInput } from '@atobanashi/contract/features/experiences';
 import type { ProfileInput } from '@atobanashi/contract/features/profiles';
+import type { QuestionInput } from '@atobanashi/contract/features/questions';
 import { signUp, type ApiClient, type ReachableServer } from '../../dev/api-client';
 import { queryDatabase } from './test-database';
 
@@ -14,6 +15,12 @@ export const EXPERIENCE_INPUT = {
   satisfaction: 4,
   body: '駅前のカフェで二時間ほど話しました。また会いたいです。',
 } satisfies ExperienceInput;
+
+export const QUESTION_INPUT = {
+  title: '二回目のデートはいつ誘えばいいですか',
+  body: '初回は楽しく話せました。すぐに誘うと重いでしょうか。',
+  category: 'approach',
+} satisfies QuestionInput;
 
 export function createEmail() {
   return `member-${randomBytes(6).toString('hex')}@example.com`;
@@ -39,6 +46,10 @@ export async function createModerator(server: ServerWithDatabase, profile?: Part
 
 export function postExperience(author: ApiClient, input: Partial<ExperienceInput> = {}) {
   return author.callApi(api.createExperience, { ...EXPERIENCE_INPUT, ...input });
+}
+
+export function postQuestion(author: ApiClient, input: Partial<QuestionInput> = {}) {
+  return author.callApi(api.createQuestion, { ...QUESTION_INPUT, ...input });
 }
 
 export function postReply(author: ApiClient, parentId: string, body = 'すてきですね') {

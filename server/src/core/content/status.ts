@@ -2,12 +2,14 @@ import type { ContentKind, ContentStatus } from '@atobanashi/contract/core/conte
 import { runTransaction, type Transaction } from '../database/transaction';
 import type { Services } from '../services';
 import { notifyContentChanged, notifyRepliesChanged } from './events';
+import { clearHelpfulMark } from './helpful-mark';
 import { lockOwnContent, type LockedContent, type OwnContentKey } from './ownership';
 import { toTextColumns } from './rows';
 
 /** The tables that share the key of `content`. Deleting content deletes its row there. */
-const DETAIL_TABLE_BY_KIND: Partial<Record<ContentKind, 'experiences'>> = {
+const DETAIL_TABLE_BY_KIND: Partial<Record<ContentKind, 'experiences' | 'questions'>> = {
   experience: 'experiences',
+  question: 'questions',
 };
 
 const ERASED_COLUMNS = { ...toTextColumns({ body: '' }), request_hash: null };
@@ -54,6 +56,8 @@ export async function changeContentStatus(
   if (status === 'deleted' && detailTable)
     await db.deleteFrom(detailTable).where('id', '=', content.id).execute();
   if (content.parent_id !== null) await updateParentThread(transaction, content, status);
+  if (content.kind === 'reply' && status !== 'visible')
+    await clearHelpfulMark(transaction, content);
   notifyContentChanged(
     transaction,
     status === 'visible' ? 'contentChanged' : 'contentRemoved',

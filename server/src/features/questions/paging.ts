@@ -1,0 +1,95 @@
+import { ApiError } from '@atobanashi/contract/core/errors';
+import { serialIdSchema } from '@atobanashi/contract/core/fields';
+import { PAGE_SIZE, type Page } from '@atobanashi/contract/core/paging';
+import type { Question } from '@atobanashi/contract/features/questions';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../core/database/database';
+import { fetchPage } from '../../core/database/paging';
+import { toQuestion, type QuestionQuery, type QuestionRow } from './queries';
+
+const UNANSWERED_CURSOR_PATTERN = /^(\d{1,18})-([01])-(\d{1,18})$/;
+const MAX_BIGINT = '9223372036854775807';
+
+interface UnansweredCursor {
+  /** The latest row of `question_state_changes` when the first page was read. */
+  changeId: string;
+  /** With `id`, the sort key of the previous page's last question. */
+  wasUnanswered: boolean;
+  id: string;
+}
+
+function createCursorError(): ApiError {
+  return new ApiError('invalid', 'cursor must be a nextCursor of the same sort', {
+    fields: { cursor: 'invalid' },
+  });
+}
+
+export function fetchNewestPage(query: QuestionQuery, cursor?: string): Promise<Page<Question>> {
+  if (!serialIdSchema.isValidSync(cursor)) throw createCursorError();
+  return fetchPage(query, {
+    orderBy: 'questions.id',
+    direction: 'desc',
+    cursor,
+    toItem: toQuestion,
+  });
+}
+
+function parseCursor(cursor: string): UnansweredCursor {
+  const [, changeId, flag, id] = UNANSWERED_CURSOR_PATTERN.exec(cursor) ?? [];
+  if (changeId === undefined || id === undefined) throw createCursorError();
+  return { changeId, wasUnanswered: flag === '1', id };
+}
+
+async function createInitialCursor(db: Database): Promise<UnansweredCursor> {
+  const { changeId } = await db
+    .selectFrom('question_state_changes')
+    .select(sql<string>`coalesce(max(id), 0)`.as('changeId'))
+    .executeTakeFirstOrThrow();
+  return { changeId, wasUnanswered: true, id: MAX_BIGINT };
+}
+
+function selectAfterCursor(
+  query: QuestionQuery,
+  wasUnanswered: RawBuilder<boolean>,
+  cursor: UnansweredCursor,
+): QuestionQuery<QuestionRow & { was_unanswered: boolean }> {
+  return query
+    .select(wasUnanswered.as('was_unanswered'))
+    .where(sql<boolean>`(${wasUnanswered}, questions.id) < (${cursor.wasUnanswered}, ${cursor.id})`)
+    .orderBy(wasUnanswered, 'desc')
+    .orderBy('questions.id', 'desc')
+    .limit(sql.lit(PAGE_SIZE + 1));
+}
+
+/**
+ * Lists unanswered questions, then answered ones, each newest first. Every page sorts by the state
+ * at the time of the first page, so a question that changes state is neither dropped nor repeated.
+ */
+export async function fetchUnansweredFirstPage(
+  db: Database,
+  query: QuestionQuery,
+  encodedCursor?: string,
+): Promise<Page<Question>> {
+  const cursor =
+    encodedCursor === undefined ? await createInitialCursor(db) : parseCursor(encodedCursor);
+  const hasFlipped = sql<boolean>`questions.id = ANY(ARRAY(SELECT question_id FROM flipped))`;
+  const hasNotFlipped = sql<boolean>`questions.id NOT IN (SELECT question_id FROM flipped)`;
+  const { rows } = await sql<QuestionRow & { was_unanswered: boolean }>`
+    WITH flipped AS (
+      SELECT question_id FROM question_state_changes WHERE id > ${cursor.changeId}
+      GROUP BY question_id HAVING count(*) % 2 = 1
+    )
+    ${selectAfterCursor(query.where(hasNotFlipped), sql`is_unanswered`, cursor)}
+    UNION ALL
+    ${selectAfterCursor(query.where(hasFlipped), sql`NOT is_unanswered`, cursor)}
+    ORDER BY was_unanswered DESC, id DESC
+  `.execute(db);
+  const pageRows = rows.slice(0, PAGE_SIZE);
+  const lastRow = rows.length > PAGE_SIZE ? pageRows.at(-1) : undefined;
+  return {
+    items: pageRows.map(toQuestion),
+    nextCursor: lastRow
+      ? `${cursor.changeId}-${Number(lastRow.was_unanswered)}-${lastRow.id}`
+      : null,
+  };
+}
