@@ -4,6 +4,7 @@ import { experienceEndpoints } from './features/experiences';
 import { profileEndpoints } from './features/profiles';
 import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
+import { spotEndpoints } from './features/spots';
 import { systemEndpoints } from './features/system';
 
 /** Every endpoint, by operation id. The server refuses to register one that is not listed. */
@@ -13,5 +14,6 @@ export const allEndpoints = {
   ...profileEndpoints,
   ...questionEndpoints,
   ...replyEndpoints,
+  ...spotEndpoints,
   ...systemEndpoints,
 } satisfies Record<string, Endpoint>;

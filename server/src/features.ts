@@ -6,6 +6,7 @@ import { registerExperienceRoutes } from './features/experiences/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
+import { registerSpotRoutes } from './features/spots/routes';
 import { registerSystemRoutes } from './features/system/routes';
 
 export function registerFeatureRoutes(context: RouteContext): void {
@@ -14,6 +15,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerProfileRoutes(context);
   registerQuestionRoutes(context);
   registerReplyRoutes(context);
+  registerSpotRoutes(context);
   registerSystemRoutes(context);
 }
 

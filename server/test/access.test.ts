@@ -26,6 +26,8 @@ const WRITES_WHILE_SUSPENDED = [
   'DELETE /me/avatar',
   'DELETE /questions/:id',
   'DELETE /replies/:id',
+  'DELETE /spot-comments/:id',
+  'DELETE /spots/:id',
 ];
 
 function formatRoute({ method, path }: Endpoint) {

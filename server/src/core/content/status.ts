@@ -7,8 +7,9 @@ import { lockOwnContent, type LockedContent, type OwnContentKey } from './owners
 import { toTextColumns } from './rows';
 
 /** The tables that share the key of `content`. Deleting content deletes its row there. */
-const DETAIL_TABLE_BY_KIND: Partial<Record<ContentKind, 'experiences' | 'questions'>> = {
+const DETAIL_TABLE_BY_KIND: Partial<Record<ContentKind, 'experiences' | 'spots' | 'questions'>> = {
   experience: 'experiences',
+  spot: 'spots',
   question: 'questions',
 };
 

@@ -1,0 +1,80 @@
+import {
+  spotEndpoints as endpoints,
+  type Spot,
+  type SpotCorrection,
+} from '@atobanashi/contract/features/spots';
+import { notifyContentChanged } from '../../core/content/events';
+import { selectContentForUpdate } from '../../core/content/ownership';
+import { CONTENT_COLUMNS, toTextColumns } from '../../core/content/rows';
+import type { Database } from '../../core/database/database';
+import { fetchPage } from '../../core/database/paging';
+import { runTransaction, type Transaction } from '../../core/database/transaction';
+import { createNotFoundError } from '../../core/http/errors';
+import type { RouteContext } from '../../core/http/router';
+import { assertNoDuplicateSpot } from './duplicates';
+import { hasNameContaining, joinSpots, toSpot, toSpotColumns, type SpotQuery } from './queries';
+
+/** Ignores blocks and status. A deleted spot has no row in `spots`, so the join omits it. */
+function selectAllSpots(db: Database, moderatorId: string): SpotQuery {
+  const allContent = db
+    .selectFrom('content')
+    .leftJoin('users', 'users.id', 'content.author_id')
+    .select(CONTENT_COLUMNS);
+  return joinSpots(allContent, moderatorId);
+}
+
+async function getAnySpot(db: Database, moderatorId: string, id: string): Promise<Spot> {
+  const row = await selectAllSpots(db, moderatorId)
+    .where('spots.id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
+  return toSpot(row);
+}
+
+async function correctSpot(
+  transaction: Transaction,
+  moderatorId: string,
+  { id, ...changes }: Partial<SpotCorrection> & { id: string },
+): Promise<Spot> {
+  const { db } = transaction;
+  await selectContentForUpdate(transaction).where('id', '=', id).execute();
+  const spot = { ...(await getAnySpot(db, moderatorId, id)), ...changes };
+  await assertNoDuplicateSpot(transaction, spot);
+  await db
+    .updateTable('spots')
+    .set({ ...toSpotColumns(spot), featured: spot.featured })
+    .where('id', '=', id)
+    .execute();
+  const changed = await db
+    .updateTable('content')
+    .set({ ...toTextColumns({ title: spot.name, body: spot.address }), version: spot.version + 1 })
+    .where('id', '=', id)
+    .returning(['id', 'version', 'author_id'])
+    .executeTakeFirstOrThrow();
+  if (spot.status === 'visible') notifyContentChanged(transaction, 'contentChanged', changed);
+  return { ...spot, version: changed.version };
+}
+
+export function registerSpotEditorRoutes(context: RouteContext): void {
+  const { addRoute, db } = context;
+
+  addRoute(endpoints.listSpotsForModeration, ({ input, viewer }) => {
+    let query = selectAllSpots(db, viewer.id);
+    if (input.q !== undefined) query = query.where(hasNameContaining(input.q));
+    if (input.only === 'featured') query = query.where('featured', '=', true);
+    if (input.only === 'hidden') query = query.where('content.status', '=', 'hidden');
+    return fetchPage(query, {
+      orderBy: 'spots.id',
+      direction: 'desc',
+      cursor: input.cursor,
+      toItem: toSpot,
+    });
+  });
+
+  addRoute(endpoints.getSpotForModeration, ({ input, viewer }) =>
+    getAnySpot(db, viewer.id, input.id),
+  );
+
+  addRoute(endpoints.correctSpot, ({ input, viewer }) =>
+    runTransaction(context, (transaction) => correctSpot(transaction, viewer.id, input)),
+  );
+}
