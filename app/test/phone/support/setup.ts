@@ -1,0 +1,24 @@
+import { NativeModules } from 'react-native';
+
+// Hermes lacks these, so code that relies on one must fail here as it would on a phone.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
+// The native halves of libraries whose JavaScript halves run unchanged.
+NativeModules.RNCAsyncStorage = {};
+NativeModules.RNCNetInfo.configure = () => {};
+NativeModules.RNCNetInfo.getCurrentState = async () => ({ type: 'wifi', isConnected: true });
+NativeModules.RNCSafeAreaContext.getConstants = () => ({
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+  },
+});
