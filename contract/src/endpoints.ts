@@ -1,6 +1,7 @@
 import type { Endpoint } from './core/endpoint';
 import { authEndpoints } from './features/auth';
 import { experienceEndpoints } from './features/experiences';
+import { insightEndpoints } from './features/insights';
 import { profileEndpoints } from './features/profiles';
 import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
@@ -11,6 +12,7 @@ import { systemEndpoints } from './features/system';
 export const allEndpoints = {
   ...authEndpoints,
   ...experienceEndpoints,
+  ...insightEndpoints,
   ...profileEndpoints,
   ...questionEndpoints,
   ...replyEndpoints,

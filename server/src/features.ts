@@ -3,6 +3,8 @@ import type { Job } from './core/jobs';
 import { purgeExpiredRowsJob } from './features/auth/jobs';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerExperienceRoutes } from './features/experiences/routes';
+import { registerInsightRoutes } from './features/insights/routes';
+import { refreshAppTotalsJob } from './features/insights/totals';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
@@ -12,6 +14,7 @@ import { registerSystemRoutes } from './features/system/routes';
 export function registerFeatureRoutes(context: RouteContext): void {
   registerAuthRoutes(context);
   registerExperienceRoutes(context);
+  registerInsightRoutes(context);
   registerProfileRoutes(context);
   registerQuestionRoutes(context);
   registerReplyRoutes(context);
@@ -19,4 +22,4 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerSystemRoutes(context);
 }
 
-export const featureJobs: Job[] = [purgeExpiredRowsJob];
+export const featureJobs: Job[] = [refreshAppTotalsJob, purgeExpiredRowsJob];

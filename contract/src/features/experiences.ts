@@ -7,8 +7,9 @@ import {
   serialIdSchema,
   type TextLimit,
 } from '../core/fields';
+import { MBTI_TYPES, type Mbti } from '../core/mbti';
 import { definePage, pageInputSchema } from '../core/paging';
-import { normalizeAppName } from './matching-apps';
+import { getAppGroup, normalizeAppName } from './matching-apps';
 
 export const PARTNER_GENDERS = ['female', 'male', 'other', 'noAnswer'] as const;
 export type PartnerGender = (typeof PARTNER_GENDERS)[number];
@@ -26,6 +27,17 @@ export type PartnerAgeBand = (typeof PARTNER_AGE_BANDS)[number];
 
 export const SATISFACTION_LEVELS = [1, 2, 3, 4, 5];
 
+export const OUTCOMES = ['meetingAgain', 'couple', 'ended', 'undecided'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+export const TROUBLE_TAGS = ['noShow', 'unlikePhotos', 'scam', 'onlySex', 'attached'] as const;
+export type TroubleTag = (typeof TROUBLE_TAGS)[number];
+
+/** As the value of an `outcome` filter, selects `meetingAgain` and `couple`. */
+export const MET_AGAIN = 'metAgain';
+/** As the value of a `troubleTag` filter, selects posts with at least one tag. */
+export const ANY_TROUBLE = 'any';
+
 export const REACTION_KINDS = ['like', 'laugh', 'empathy', 'cheer'] as const;
 export type ReactionKind = (typeof REACTION_KINDS)[number];
 export type ReactionCounts = Record<ReactionKind, number>;
@@ -33,27 +45,83 @@ export type ReactionCounts = Record<ReactionKind, number>;
 export const APP_NAME_LIMIT: TextLimit = { min: 1, max: 30 };
 export const EXPERIENCE_BODY_LIMIT: TextLimit = { min: 10, max: 2000, isMultiline: true };
 
+const outcomeSchema = string().oneOf(OUTCOMES).nullable();
+const troubleTagsSchema = array(string().oneOf(TROUBLE_TAGS).required());
+
+/** Removes duplicates and sorts as in `TROUBLE_TAGS`. Unknown tags remain, to fail validation. */
+function normalizeTroubleTags(tags: unknown): unknown {
+  if (!Array.isArray(tags)) return tags;
+  return [...new Set<TroubleTag>(tags)].sort(
+    (first, second) => TROUBLE_TAGS.indexOf(first) - TROUBLE_TAGS.indexOf(second),
+  );
+}
+
 export const experienceInputSchema = object({
   appName: definePublicText(APP_NAME_LIMIT).transform(normalizeAppName).defined(),
   partnerGender: string().oneOf(PARTNER_GENDERS).required(),
   partnerAgeBand: string().oneOf(PARTNER_AGE_BANDS).required(),
   satisfaction: number().integer().oneOf(SATISFACTION_LEVELS).required(),
   body: definePublicText(EXPERIENCE_BODY_LIMIT).defined(),
+  outcome: outcomeSchema,
+  troubleTags: troubleTagsSchema.transform(normalizeTroubleTags),
 });
 export type ExperienceInput = InferType<typeof experienceInputSchema>;
 
-const feedFiltersSchema = object({
+export const partnerFiltersSchema = object({
+  partnerGender: string().oneOf(PARTNER_GENDERS),
+  partnerAgeBand: string().oneOf(PARTNER_AGE_BANDS),
+});
+export type PartnerFilters = InferType<typeof partnerFiltersSchema>;
+
+const feedFiltersSchema = partnerFiltersSchema.shape({
   appName: defineUnfilteredText(APP_NAME_LIMIT).transform(normalizeAppName),
   satisfaction: number().integer().oneOf(SATISFACTION_LEVELS),
+  outcome: string().oneOf([...OUTCOMES, MET_AGAIN] as const),
+  troubleTag: string().oneOf([...TROUBLE_TAGS, ANY_TROUBLE] as const),
+  authorMbti: string().oneOf(MBTI_TYPES),
 });
 export type FeedFilters = InferType<typeof feedFiltersSchema>;
 
-/** What a live event tells of a new experience. `appName` is a result of `getAppGroup`. */
-export type FeedFilterFields = Required<FeedFilters>;
+/** What a live event tells of a new experience. */
+export interface FeedFilterFields {
+  /** A result of `getAppGroup`, because any other name is a member's text. */
+  appName: string;
+  satisfaction: number;
+  partnerGender: PartnerGender;
+  partnerAgeBand: PartnerAgeBand;
+  outcome: Outcome | null;
+  troubleTags: TroubleTag[];
+  authorMbti: Mbti | null;
+}
+
+export function toFeedFilterFields(experience: Experience): FeedFilterFields {
+  return {
+    appName: getAppGroup(experience.appName),
+    satisfaction: experience.satisfaction,
+    partnerGender: experience.partnerGender,
+    partnerAgeBand: experience.partnerAgeBand,
+    outcome: experience.outcome,
+    troubleTags: experience.troubleTags,
+    authorMbti: experience.author?.mbti ?? null,
+  };
+}
+
+function matchesFeedFilter(
+  fields: FeedFilterFields,
+  name: keyof FeedFilters,
+  value: string | number | undefined,
+): boolean {
+  if (value === undefined) return true;
+  if (name === 'troubleTag')
+    return fields.troubleTags.some((tag) => value === ANY_TROUBLE || value === tag);
+  if (name === 'outcome' && value === MET_AGAIN)
+    return fields.outcome === 'meetingAgain' || fields.outcome === 'couple';
+  return fields[name] === value;
+}
 
 export function matchesFeedFilters(fields: FeedFilterFields, filters: FeedFilters): boolean {
   const filterNames = Object.keys(filters) as (keyof FeedFilters)[];
-  return filterNames.every((name) => filters[name] === undefined || filters[name] === fields[name]);
+  return filterNames.every((name) => matchesFeedFilter(fields, name, filters[name]));
 }
 
 const countSchema = number().integer().required();
@@ -80,6 +148,8 @@ export const experienceSchema = postSchema.shape({
   partnerGender: string().oneOf(PARTNER_GENDERS).required(),
   partnerAgeBand: string().oneOf(PARTNER_AGE_BANDS).required(),
   satisfaction: number().integer().required(),
+  outcome: outcomeSchema.defined(),
+  troubleTags: troubleTagsSchema.required(),
   ...reactionFields,
 });
 export type Experience = InferType<typeof experienceSchema>;

@@ -2,9 +2,10 @@ import { foldName } from '@atobanashi/contract/core/text';
 import type {
   Experience,
   ExperienceInput,
-  FeedFilters,
+  Outcome,
   PartnerAgeBand,
   PartnerGender,
+  TroubleTag,
 } from '@atobanashi/contract/features/experiences';
 import { getAppGroup, OTHER_APPS } from '@atobanashi/contract/features/matching-apps';
 import type { Insertable, SelectQueryBuilder } from 'kysely';
@@ -25,9 +26,11 @@ interface ExperienceRow extends PostRow, ReactionRow {
   partner_gender: PartnerGender;
   partner_age_band: PartnerAgeBand;
   satisfaction: number;
+  outcome: Outcome | null;
+  trouble_tags: string[];
 }
 
-type ExperienceQuery = SelectQueryBuilder<
+export type ExperienceQuery = SelectQueryBuilder<
   ContentSchema,
   'content' | 'users' | 'experiences',
   ExperienceRow
@@ -37,22 +40,8 @@ export function selectExperiences(db: Database, viewerId: string): ExperienceQue
   return selectVisibleContent(db, viewerId)
     .innerJoin('experiences', 'experiences.id', 'content.id')
     .select([...POST_COLUMNS, ...REACTION_COLUMNS, selectMyReactions(viewerId)])
-    .select(['app_name', 'partner_gender', 'partner_age_band', 'satisfaction']);
-}
-
-export function applyFeedFilters(
-  query: ExperienceQuery,
-  { appName, satisfaction }: FeedFilters,
-): ExperienceQuery {
-  let filtered = query;
-  if (appName !== undefined) {
-    filtered =
-      getAppGroup(appName) === appName
-        ? filtered.where('app_group', '=', appName)
-        : filtered.where('other_app_key', '=', foldName(appName));
-  }
-  if (satisfaction !== undefined) filtered = filtered.where('satisfaction', '=', satisfaction);
-  return filtered;
+    .select(['app_name', 'partner_gender', 'partner_age_band', 'satisfaction'])
+    .select(['experiences.outcome', 'trouble_tags']);
 }
 
 export function toExperience(row: ExperienceRow): Experience {
@@ -64,6 +53,8 @@ export function toExperience(row: ExperienceRow): Experience {
     partnerGender: row.partner_gender,
     partnerAgeBand: row.partner_age_band,
     satisfaction: row.satisfaction,
+    outcome: row.outcome,
+    troubleTags: row.trouble_tags as TroubleTag[],
   };
 }
 
@@ -90,5 +81,7 @@ export function toExperienceColumns(
     partner_gender: input.partnerGender,
     partner_age_band: input.partnerAgeBand,
     satisfaction: input.satisfaction,
+    outcome: input.outcome ?? null,
+    trouble_tags: input.troubleTags ?? [],
   };
 }

@@ -1,4 +1,7 @@
-import { experienceEndpoints as endpoints } from '@atobanashi/contract/features/experiences';
+import {
+  experienceEndpoints as endpoints,
+  toFeedFilterFields,
+} from '@atobanashi/contract/features/experiences';
 import { createPost } from '../../core/content/create-post';
 import { editOwnPost } from '../../core/content/edit-post';
 import { deleteOwnContent } from '../../core/content/status';
@@ -6,20 +9,15 @@ import { fetchPage } from '../../core/database/paging';
 import { runTransaction } from '../../core/database/transaction';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
-import {
-  applyFeedFilters,
-  getExperience,
-  selectExperiences,
-  toExperience,
-  toExperienceColumns,
-} from './queries';
+import { applyFeedFilters } from './feed-filters';
+import { getExperience, selectExperiences, toExperience, toExperienceColumns } from './queries';
 import { writeReaction } from './reactions';
 
 export function registerExperienceRoutes(context: RouteContext): void {
   const { addRoute, db, throttles } = context;
 
   addRoute(endpoints.listExperiences, ({ input, viewer }) => {
-    const query = applyFeedFilters(selectExperiences(db, viewer.id), input);
+    const query = applyFeedFilters(selectExperiences(db, viewer.id), viewer.id, input);
     return fetchPage(query, {
       orderBy: 'experiences.id',
       direction: 'desc',
@@ -62,24 +60,18 @@ export function registerExperienceRoutes(context: RouteContext): void {
         kind: 'experience',
         body: input.body,
       });
-      if (isNew) {
-        const columns = toExperienceColumns(input);
-        await transaction.db
-          .insertInto('experiences')
-          .values({ id, ...columns })
-          .execute();
-        transaction.publishNotification({
-          audience: 'everyone',
-          actorId: viewer.id,
-          event: {
-            type: 'experienceCreated',
-            id,
-            appName: columns.app_group,
-            satisfaction: input.satisfaction,
-          },
-        });
-      }
-      return getExperience(transaction.db, viewer.id, id);
+      if (!isNew) return getExperience(transaction.db, viewer.id, id);
+      await transaction.db
+        .insertInto('experiences')
+        .values({ id, ...toExperienceColumns(input) })
+        .execute();
+      const experience = await getExperience(transaction.db, viewer.id, id);
+      transaction.publishNotification({
+        audience: 'everyone',
+        actorId: viewer.id,
+        event: { type: 'experienceCreated', id, ...toFeedFilterFields(experience) },
+      });
+      return experience;
     }),
   );
 
