@@ -59,8 +59,6 @@ export function createApi({ serverUrl, connectivity, token, onError }: ApiOption
           ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
           ...(upload && { 'content-type': upload.mediaType }),
         },
-        // The default parser would accept a Wi-Fi portal's HTML page as a successful response.
-        parseResponse: JSON.parse,
         timeout: TIMEOUT_MS,
         retry: isRepeatable ? RETRY_COUNT : 0,
         retryDelay: RETRY_DELAY_MS,
@@ -68,6 +66,11 @@ export function createApi({ serverUrl, connectivity, token, onError }: ApiOption
         onRequest({ options }) {
           // ofetch reuses the first attempt's signal, which would leave a retry without its own timeout.
           options.signal = undefined;
+        },
+        onResponse({ response }) {
+          // A Wi-Fi portal answers every request with its own page, and status 200.
+          if (response.ok && response.headers.get('content-type')?.startsWith('text/html'))
+            throw new Error(`${endpoint.path} returned HTML instead of JSON`);
         },
       });
     } catch (cause) {

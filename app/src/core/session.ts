@@ -2,7 +2,7 @@ import { hasErrorCode } from '@atobanashi/contract/core/errors';
 import { authEndpoints } from '@atobanashi/contract/features/auth';
 import type { User } from '@atobanashi/contract/features/profiles';
 import { action, makeObservable, observableRef } from 'mobx';
-import type { Platform } from '../platform/platform';
+import type { Platform, Unsubscribe } from '../platform/platform';
 import { Account, openStoredAccountData, type StoredAccountData } from './account';
 import { createApi, type CallApi } from './api';
 import type { Connectivity } from './connectivity';
@@ -60,13 +60,20 @@ export class Session {
     else await this.openSession(token, user);
   }
 
+  /** Follows a sign-in or sign-out in another browser tab, which shares this tab's storage. */
+  watchOtherTabs(): Unsubscribe {
+    return this.storedToken.watchValue(() => void this.restoreSession());
+  }
+
   setSignInEmail(email: string): void {
     this.signInEmail = email;
   }
 
   async signIn(token: string, user: User | null): Promise<void> {
     this.signInEmail = '';
-    await Promise.all([this.storedToken.writeValue(token), this.storedUser.writeValue(user)]);
+    // The token is written last, because other tabs read both values when it changes.
+    await this.storedUser.writeValue(user);
+    await this.storedToken.writeValue(token);
     await this.openSession(token, user);
   }
 

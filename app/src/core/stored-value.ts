@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../platform/platform';
+import type { KeyValueStore, Unsubscribe } from '../platform/platform';
 
 /** Stored beside each value. A change to a stored shape raises it and migrates in `parseValue`. */
 const FORMAT_VERSION = 1;
@@ -33,6 +33,12 @@ export class StoredValue<Value> {
 
   removeValue(): Promise<void> {
     return this.enqueueOperation(() => this.store.removeItem(this.key));
+  }
+
+  /** Calls `listener` when another browser tab changes the value. */
+  watchValue(listener: () => void): Unsubscribe {
+    const unsubscribe = this.store.watchItem?.(this.key, listener);
+    return () => unsubscribe?.();
   }
 
   private storeValue(value: Value): Promise<void> {

@@ -7,6 +7,8 @@ export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** Calls `listener` when another browser tab changes `key`. Absent on a phone, which has no tabs. */
+  watchItem?(key: string, listener: () => void): Unsubscribe;
 }
 
 export interface PickedImage {

@@ -13,6 +13,7 @@ import { Shell } from './Shell';
 
 function startServices({ platform, connectivity, language, session }: AppServices): Unsubscribe {
   const stopWatching = connectivity.watchPlatform(platform);
+  const stopWatchingTabs = session.watchOtherTabs();
   const stopRevoking = reaction(
     () => connectivity.isOnline,
     (isOnline) => isOnline && session.revokePendingTokens(),
@@ -21,6 +22,7 @@ function startServices({ platform, connectivity, language, session }: AppService
   void language.restoreSetting().then(() => session.restoreSession());
   return () => {
     stopWatching();
+    stopWatchingTabs();
     stopRevoking();
     session.close();
   };

@@ -1,14 +1,18 @@
-import type { Author } from '@atobanashi/contract/core/content';
+import type { Author, ContentKind } from '@atobanashi/contract/core/content';
 import { compareStructural, makeAutoObservable, observable } from 'mobx';
 import type { AnyContent, ContentOfKind } from './content-types';
 import { mergeContent, mergeCounters, type Counters } from './merge-content';
+
+/** Content of these kinds can lose its attribution while its author remains a member. */
+const UNATTRIBUTABLE_KINDS: ContentKind[] = ['spot'];
 
 /** One record for each item and each author, so that a change reaches every screen that shows it. */
 export class EntityStore {
   /** Increases whenever a record changes. */
   revision = 0;
   private readonly contentById = observable.map<string, AnyContent>({}, { deep: false });
-  private readonly authorsById = observable.map<string, Author>({}, { deep: false });
+  /** Null for a deleted user. */
+  private readonly authorsById = observable.map<string, Author | null>({}, { deep: false });
   // Keeps a response that was already in flight from bringing a removed item back.
   private readonly removedVersionsById = new Map<string, number>();
 
@@ -27,7 +31,7 @@ export class EntityStore {
   getAnyContent(id: string): AnyContent | undefined {
     const content = this.contentById.get(id);
     if (!content?.author) return content;
-    return { ...content, author: this.authorsById.get(content.author.id) ?? content.author };
+    return { ...content, author: this.authorsById.get(content.author.id) ?? null };
   }
 
   getContent<Kind extends AnyContent['kind']>(
@@ -41,14 +45,17 @@ export class EntityStore {
   putContents(contents: AnyContent[]): void {
     for (const content of contents) {
       if (content.version <= (this.removedVersionsById.get(content.id) ?? 0)) continue;
-      if (content.author) this.putAuthor(content.author);
       const current = this.contentById.get(content.id);
+      if (content.author) this.putAuthor(content.author);
+      else if (current?.author && !UNATTRIBUTABLE_KINDS.includes(content.kind))
+        this.authorsById.set(current.author.id, null);
       this.setContent(current ? mergeContent(current, content) : content);
     }
   }
 
   putAuthor({ id, nickname, mbti, avatarUrl, version }: Author): void {
-    if (version <= (this.authorsById.get(id)?.version ?? 0)) return;
+    const current = this.authorsById.get(id);
+    if (current === null || version <= (current?.version ?? 0)) return;
     this.authorsById.set(id, { id, nickname, mbti, avatarUrl, version });
     this.revision += 1;
   }

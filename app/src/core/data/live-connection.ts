@@ -33,6 +33,10 @@ export class LiveConnection {
   private failureCount = 0;
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  private sentIds: string[] = [];
+  private watchStartHandlers: (() => void)[] = [];
+  /** One entry for each unanswered ping. A pong confirms every message before its ping. */
+  private pongHandlers: (() => void)[][] = [];
   private readonly listeners = new Set<(event: LiveEvent) => void>();
   private readonly watchList = new WatchList();
   private readonly watchTask = createThrottledTask(() => this.sendWatchList(), WATCH_DELAY_MS);
@@ -57,9 +61,13 @@ export class LiveConnection {
     return () => this.listeners.delete(listener);
   }
 
-  watchContent(id: string): Unsubscribe {
+  /** If the open socket does not watch `id` yet, calls `onWatchStart` once the server does. */
+  watchContent(id: string, onWatchStart?: () => void): Unsubscribe {
     this.watchList.retainId(id);
-    if (this.isReady) this.watchTask.schedule();
+    if (this.isReady && !this.sentIds.includes(id)) {
+      if (onWatchStart) this.watchStartHandlers.push(onWatchStart);
+      this.watchTask.schedule();
+    }
     return () => this.watchList.releaseId(id);
   }
 
@@ -81,6 +89,8 @@ export class LiveConnection {
     clearTimeout(this.reconnectTimer);
     this.watchTask.cancel();
     this.isReady = false;
+    this.watchStartHandlers = [];
+    this.pongHandlers = [];
     if (!this.socket) return;
     this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
     this.socket.close();
@@ -102,7 +112,7 @@ export class LiveConnection {
   private checkHeartbeat(): void {
     if (this.isAwaitingMessage) return this.scheduleReconnect();
     this.isAwaitingMessage = true;
-    this.sendMessage({ type: 'ping' });
+    this.sendPing([]);
   }
 
   private handleMessage(message: ServerMessage): void {
@@ -110,15 +120,25 @@ export class LiveConnection {
     if (message.type === 'ready') {
       this.isReady = true;
       this.failureCount = 0;
+      this.watchStartHandlers = [() => this.options.onReady()];
       this.sendWatchList();
-      this.options.onReady();
-    } else if (message.type !== 'pong') {
+    } else if (message.type === 'pong') {
+      this.pongHandlers.shift()?.forEach((handler) => handler());
+    } else {
       this.listeners.forEach((listener) => listener(message));
     }
   }
 
   private sendWatchList(): void {
-    this.sendMessage({ type: 'watch', ids: this.watchList.getIds() });
+    this.sentIds = this.watchList.getIds();
+    this.sendMessage({ type: 'watch', ids: this.sentIds });
+    if (this.watchStartHandlers.length > 0) this.sendPing(this.watchStartHandlers);
+    this.watchStartHandlers = [];
+  }
+
+  private sendPing(pongHandlers: (() => void)[]): void {
+    this.pongHandlers.push(pongHandlers);
+    this.sendMessage({ type: 'ping' });
   }
 
   private sendMessage(message: ClientMessage): void {

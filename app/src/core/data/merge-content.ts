@@ -28,9 +28,11 @@ export function mergeCounters(content: AnyContent, counters: Counters): AnyConte
 
 /** Combines two copies of one item, which may arrive in any order. An older version never wins. */
 export function mergeContent(current: AnyContent, incoming: AnyContent): AnyContent {
-  if (incoming.version < current.version) return mergeCounters(current, incoming);
+  // Deleting an account changes no version of its content, and is never undone.
+  const author = current.author && incoming.author;
+  if (incoming.version < current.version) return mergeCounters({ ...current, author }, incoming);
   // At an equal version a list's copy lacks the body, which the current copy may have.
   const newest =
     incoming.version === current.version ? ({ ...current, ...incoming } as AnyContent) : incoming;
-  return mergeCounters(mergeCounters(newest, current), incoming);
+  return mergeCounters(mergeCounters({ ...newest, author }, current), incoming);
 }

@@ -1,5 +1,11 @@
 import type { Endpoint } from '@atobanashi/contract/core/endpoint';
-import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import {
+  QueryClient,
+  type InfiniteData,
+  type InvalidateOptions,
+  type InvalidateQueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { CallApi } from '../api';
 import type { EntityStore } from './entities';
 
@@ -23,8 +29,30 @@ export interface DataSource {
   queryClient: QueryClient;
 }
 
+/**
+ * TanStack Query restarts a request on invalidation only for an active query that has data. Any
+ * other request in flight may predate the change, so its query is invalidated again after it.
+ */
+class RevalidatingQueryClient extends QueryClient {
+  override invalidateQueries(
+    filters?: InvalidateQueryFilters,
+    options?: InvalidateOptions,
+  ): Promise<void> {
+    for (const query of this.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' })) {
+      if (query.isActive() && query.state.data !== undefined) continue;
+      const queryFilters = { ...filters, queryKey: query.queryKey, exact: true };
+      // `fetch` joins the request in flight. After a failure, the query is stale already.
+      query.fetch().then(
+        () => super.invalidateQueries(queryFilters, { cancelRefetch: false }),
+        () => undefined,
+      );
+    }
+    return super.invalidateQueries(filters, options);
+  }
+}
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  return new RevalidatingQueryClient({
     defaultOptions: {
       // `callApi` retries, and fails fast when offline. Unused queries stay for the offline snapshot.
       queries: {

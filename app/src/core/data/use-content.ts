@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useAccount } from '../context';
 import { loadPost } from './content-events';
 import {
@@ -28,13 +28,18 @@ export interface PostQuery<Post> {
   refetch(): void;
 }
 
+function getVersionWithoutBody(content: AnyContent | undefined): number | undefined {
+  return content?.body === undefined ? content?.version : undefined;
+}
+
 /** Loads one post in full and keeps it live. The caller must be a MobX observer. */
 export function usePost<Kind extends PostKind>(
   kind: Kind,
   id: string,
 ): PostQuery<ContentOfKind<Kind>> {
-  const post = useContent(kind, id);
   const account = useAccount();
+  const { entities, live, queryClient } = account;
+  const post = entities.getContent(kind, id);
   const { isFetching, error, refetch } = useQuery({
     queryKey: getQueryKey(POST_ENDPOINTS[kind], { id }),
     queryFn: () => loadPost(account, kind, id),
@@ -42,11 +47,22 @@ export function usePost<Kind extends PostKind>(
     meta: { isPersisted: true, holdsContentIds: true },
   });
 
+  const invalidatePost = useCallback(
+    () =>
+      void queryClient.invalidateQueries({ queryKey: getQueryKey(POST_ENDPOINTS[kind], { id }) }),
+    [queryClient, kind, id],
+  );
+
+  // A change between the first request and the start of the watch sends no event.
+  useEffect(() => live.watchContent(id, invalidatePost), [live, id, invalidatePost]);
+
   // A list may deliver a newer version, which replaces the loaded body with an excerpt.
-  const versionWithoutBody = post?.body === undefined ? post?.version : undefined;
+  const versionWithoutBody = getVersionWithoutBody(post);
+  const initialVersion = useRef(versionWithoutBody);
   useEffect(() => {
-    if (versionWithoutBody !== undefined) void refetch({ cancelRefetch: false });
-  }, [versionWithoutBody, refetch]);
+    if (versionWithoutBody !== undefined && versionWithoutBody !== initialVersion.current)
+      invalidatePost();
+  }, [versionWithoutBody, invalidatePost]);
 
   return { post, isFetching, error, refetch: () => void refetch() };
 }

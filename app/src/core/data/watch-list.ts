@@ -16,13 +16,18 @@ export class WatchList {
     const referenceCount = this.referenceCounts.get(id) ?? 0;
     this.referenceCounts.delete(id);
     this.referenceCounts.set(id, referenceCount + 1);
-    for (const [candidateId, candidateCount] of this.referenceCounts) {
-      if (this.referenceCounts.size <= MAX_WATCHED_IDS) break;
-      if (candidateCount === 0) this.referenceCounts.delete(candidateId);
-    }
+    this.evictReleasedIds();
   }
 
   releaseId(id: string): void {
     this.referenceCounts.set(id, (this.referenceCounts.get(id) ?? 1) - 1);
+    this.evictReleasedIds();
+  }
+
+  private evictReleasedIds(): void {
+    for (const [id, referenceCount] of this.referenceCounts) {
+      if (this.referenceCounts.size <= MAX_WATCHED_IDS) break;
+      if (referenceCount === 0) this.referenceCounts.delete(id);
+    }
   }
 }

@@ -1,11 +1,14 @@
+import { ApiError } from '@atobanashi/contract/core/errors';
 import {
   profileEndpoints,
   profileInputSchema,
   type ProfileInput,
+  type User,
 } from '@atobanashi/contract/features/profiles';
 import { useLingui } from '@lingui/react/macro';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactNode } from 'react';
+import type { CallApi } from '../../core/api';
 import { useApp } from '../../core/context';
 import { useSaveForm } from '../../core/forms/use-save-form';
 import { Button } from '../../ui/Button';
@@ -20,6 +23,18 @@ import { CommunityRules } from '../auth/CommunityRules';
 import { saveAvatar, type AvatarChange } from './AvatarPicker';
 import { ProfileFields } from './ProfileFields';
 
+async function saveProfile(callApi: CallApi, values: ProfileInput): Promise<User> {
+  try {
+    return await callApi(profileEndpoints.createProfile, { ...values, ageConfirmed: true });
+  } catch (error) {
+    // An earlier request with other values created the profile, and its response was lost.
+    const hasProfile =
+      error instanceof ApiError && error.code === 'already_exists' && !error.fields;
+    if (!hasProfile) throw error;
+    return callApi(profileEndpoints.updateProfile, values);
+  }
+}
+
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useLingui();
   const { session } = useApp();
@@ -29,10 +44,7 @@ export function ProfileSetupScreen(): ReactNode {
   const [isAgeConfirmed, setIsAgeConfirmed] = useState(false);
 
   async function createProfile(values: ProfileInput): Promise<void> {
-    let user = await session.callApi(profileEndpoints.createProfile, {
-      ...values,
-      ageConfirmed: true,
-    });
+    let user = await saveProfile(session.callApi, values);
     try {
       if (avatarChange) user = await saveAvatar(session.callApi, avatarChange);
     } catch {

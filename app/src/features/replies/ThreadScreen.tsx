@@ -43,10 +43,13 @@ export const ThreadScreen = observer(function ThreadScreen({
     ...new Set([...query.items, ...sentIds.filter((id) => entities.hasContent(id))]),
   ];
 
+  const initialReplyVersion = useRef(replyVersion);
   useEffect(() => {
-    void queryClient.invalidateQueries({
-      queryKey: getQueryKey(replyEndpoints.listReplies, { parentId }),
-    });
+    const queryKey = getQueryKey(replyEndpoints.listReplies, { parentId });
+    // The request that this screen started with already covers its initial version.
+    const isCovered =
+      replyVersion === initialReplyVersion.current && queryClient.isFetching({ queryKey }) > 0;
+    if (!isCovered) void queryClient.invalidateQueries({ queryKey });
   }, [queryClient, parentId, replyVersion]);
 
   function showSentReply(reply: Reply): void {

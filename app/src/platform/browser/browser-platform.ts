@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
 import { openLink } from '../common/open-link';
@@ -6,12 +5,13 @@ import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
 import { watchNetwork } from './network';
 import { RefreshControl } from './RefreshControl';
+import { browserStorage } from './storage';
 import { createUuid } from './uuid';
 
 export const browserPlatform: Platform = {
-  storage: AsyncStorage,
+  storage: browserStorage,
   // A browser has no keychain. The content security policy keeps other scripts off localStorage.
-  secrets: AsyncStorage,
+  secrets: browserStorage,
   watchNetwork,
   watchForeground,
   getLanguageCode,

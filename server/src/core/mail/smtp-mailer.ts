@@ -1,16 +1,14 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../config';
 import type { Mailer } from './mailer';
 
 const TIMEOUT_MS = 5000;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
-export function createSmtpMailer({
-  smtpUrl,
-  mailFrom,
-}: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+/** Returns a transport that requires TLS unless the relay is on loopback. It connects for each mail. */
+export function createSmtpTransport(smtpUrl: string): Transporter {
   const isLoopback = LOOPBACK_HOST_PATTERN.test(new URL(smtpUrl).hostname);
-  const transport = createTransport({
+  return createTransport({
     url: smtpUrl,
     requireTLS: !isLoopback,
     // A local relay usually offers STARTTLS with a self-signed certificate, which would fail.
@@ -20,6 +18,13 @@ export function createSmtpMailer({
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
+}
+
+export function createSmtpMailer({
+  smtpUrl,
+  mailFrom,
+}: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+  const transport = createSmtpTransport(smtpUrl);
   return {
     async sendMail({ to, subject, text }) {
       // An address object is never parsed as a list of recipients.
