@@ -1,21 +1,27 @@
 import type { Endpoint } from './core/endpoint';
 import { authEndpoints } from './features/auth';
+import { blockEndpoints } from './features/blocks';
 import { experienceEndpoints } from './features/experiences';
 import { insightEndpoints } from './features/insights';
+import { moderationEndpoints } from './features/moderation';
 import { profileEndpoints } from './features/profiles';
 import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
+import { reportEndpoints } from './features/reports';
 import { spotEndpoints } from './features/spots';
 import { systemEndpoints } from './features/system';
 
 /** Every endpoint, by operation id. The server refuses to register one that is not listed. */
 export const allEndpoints = {
   ...authEndpoints,
+  ...blockEndpoints,
   ...experienceEndpoints,
   ...insightEndpoints,
+  ...moderationEndpoints,
   ...profileEndpoints,
   ...questionEndpoints,
   ...replyEndpoints,
+  ...reportEndpoints,
   ...spotEndpoints,
   ...systemEndpoints,
 } satisfies Record<string, Endpoint>;

@@ -24,6 +24,12 @@ export type LiveEvent =
   | ({ type: 'experienceCreated'; id: string } & FeedFilterFields)
   | { type: 'contentChanged'; id: string; version: number }
   | { type: 'contentRemoved'; id: string; version: number }
+  /** The member's own role, status, nickname or avatar was changed for them. */
+  | { type: 'userChanged' }
+  /** The member has blocked or unblocked `userId`, on this or another device. */
+  | { type: 'blockChanged'; userId: string; isBlocked: boolean }
+  /** Sent to moderators only. */
+  | { type: 'queueChanged' }
   | { type: 'repliesChanged'; id: string; replyVersion: number; replyCount: number }
   | {
       type: 'reactionsChanged';

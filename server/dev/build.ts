@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from '../package.json';
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/moderator.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -33,6 +33,7 @@ CREATE INDEX ON quota_usages (key, expires_at);
 
 CREATE TYPE user_role AS ENUM ('member', 'moderator');
 CREATE TYPE user_status AS ENUM ('active', 'suspended', 'deleted');
+CREATE TYPE report_reason AS ENUM ('slander', 'solicitation', 'personalInfo', 'sexual', 'other');
 CREATE TYPE mbti AS ENUM (
   'INTJ', 'INTP', 'ENTJ', 'ENTP', 'INFJ', 'INFP', 'ENFJ', 'ENFP',
   'ISTJ', 'ISFJ', 'ESTJ', 'ESFJ', 'ISTP', 'ISFP', 'ESTP', 'ESFP'
@@ -52,6 +53,7 @@ CREATE TABLE users (
   avatar_id uuid UNIQUE REFERENCES avatars ON DELETE SET NULL,
   role user_role NOT NULL DEFAULT 'member',
   status user_status NOT NULL DEFAULT 'active',
+  suspension_reason report_reason,
   version integer NOT NULL DEFAULT 1,
   age_confirmed_at timestamptz NOT NULL,
   created_at timestamptz NOT NULL,

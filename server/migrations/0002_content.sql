@@ -19,6 +19,8 @@ CREATE TABLE content (
   author_id uuid REFERENCES users,
   parent_id bigint REFERENCES content,
   status content_status NOT NULL DEFAULT 'visible',
+  -- The rule named by the latest hide. It is read only while `status` is 'hidden'.
+  hidden_reason report_reason,
   version integer NOT NULL DEFAULT 1,
   reply_count integer NOT NULL DEFAULT 0 CHECK (reply_count >= 0),
   reply_version integer NOT NULL DEFAULT 0,

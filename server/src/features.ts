@@ -2,24 +2,37 @@ import type { RouteContext } from './core/http/router';
 import type { Job } from './core/jobs';
 import { purgeExpiredRowsJob } from './features/auth/jobs';
 import { registerAuthRoutes } from './features/auth/routes';
+import { registerBlockRoutes } from './features/blocks/routes';
 import { registerExperienceRoutes } from './features/experiences/routes';
 import { registerInsightRoutes } from './features/insights/routes';
 import { refreshAppTotalsJob } from './features/insights/totals';
+import { sendDigestJob } from './features/moderation/digest';
+import { registerModerationRoutes } from './features/moderation/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
+import { eraseReportTextsJob } from './features/reports/jobs';
+import { registerReportRoutes } from './features/reports/routes';
 import { registerSpotRoutes } from './features/spots/routes';
 import { registerSystemRoutes } from './features/system/routes';
 
 export function registerFeatureRoutes(context: RouteContext): void {
   registerAuthRoutes(context);
+  registerBlockRoutes(context);
   registerExperienceRoutes(context);
   registerInsightRoutes(context);
+  registerModerationRoutes(context);
   registerProfileRoutes(context);
   registerQuestionRoutes(context);
   registerReplyRoutes(context);
+  registerReportRoutes(context);
   registerSpotRoutes(context);
   registerSystemRoutes(context);
 }
 
-export const featureJobs: Job[] = [refreshAppTotalsJob, purgeExpiredRowsJob];
+export const featureJobs: Job[] = [
+  eraseReportTextsJob,
+  sendDigestJob,
+  refreshAppTotalsJob,
+  purgeExpiredRowsJob,
+];

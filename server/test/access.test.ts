@@ -22,6 +22,8 @@ const GUEST_ROUTES = [
 ];
 const ROUTES_WITHOUT_PROFILE = ['POST /auth/sign-out', 'POST /me'];
 const WRITES_WHILE_SUSPENDED = [
+  'PUT /blocks/:userId',
+  'DELETE /blocks/:userId',
   'DELETE /experiences/:id',
   'DELETE /me/avatar',
   'DELETE /questions/:id',

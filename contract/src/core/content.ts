@@ -1,6 +1,7 @@
 import { boolean, number, object, string, type InferType } from 'yup';
 import { serialIdSchema, timestampSchema, uuidSchema } from './fields';
 import { MBTI_TYPES } from './mbti';
+import { reportReasonSchema } from './report-reasons';
 
 export const CONTENT_KINDS = ['experience', 'reply', 'question', 'spot', 'spotComment'] as const;
 export type ContentKind = (typeof CONTENT_KINDS)[number];
@@ -25,6 +26,8 @@ export type Author = InferType<typeof authorSchema>;
 export const contentSchema = object({
   id: serialIdSchema.required(),
   status: string().oneOf(CONTENT_STATUSES).required(),
+  /** The rule at issue. Present only while `status` is `hidden`. */
+  hiddenReason: reportReasonSchema,
   /** Increases with each edit or status change. */
   version: number().integer().required(),
   createdAt: timestampSchema.required(),

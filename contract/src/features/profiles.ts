@@ -4,6 +4,7 @@ import { defineEndpoint } from '../core/endpoint';
 import { definePublicText, timestampSchema, uuidSchema, type TextLimit } from '../core/fields';
 import { MBTI_TYPES } from '../core/mbti';
 import { normalizeForScanning } from '../core/personal-info/normalization';
+import { reportReasonSchema } from '../core/report-reasons';
 import { foldText } from '../core/text';
 
 export const NICKNAME_LIMIT: TextLimit = { min: 2, max: 20 };
@@ -48,6 +49,8 @@ export const userSchema = authorSchema.shape({
   status: string()
     .oneOf(['active', 'suspended', 'deleted'] as const)
     .required(),
+  /** The rule at issue. Present only while `status` is `suspended`. */
+  suspensionReason: reportReasonSchema,
   ageConfirmedAt: timestampSchema.required(),
   createdAt: timestampSchema.required(),
 });

@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { DEFAULT_MAP_STYLE_URL } from '@atobanashi/contract/core/map-style';
 import ipaddr from 'ipaddr.js';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { number, object, string, ValidationError, type InferType } from 'yup';
 
 /** A fault that the operator must correct. Entry points print its message without a stack trace. */
@@ -22,6 +23,11 @@ function isProxyList(setting: string | undefined): boolean {
   );
 }
 
+/** Returns the bare address of `mailbox`, which may have a display name. */
+function extractAddress(mailbox: string): string {
+  return parseAddresses(mailbox, { flatten: true })[0]?.address ?? mailbox;
+}
+
 const requiredSetting = string().trim().required('${path} is not set');
 
 // Messages never quote a value, because several settings hold secrets.
@@ -39,6 +45,7 @@ const settingsSchema = object({
     '${path} must be "none", or IP addresses or CIDR ranges separated by commas',
     isProxyList,
   ),
+  CONTACT_EMAIL: string().trim().email('${path} must be an e-mail address'),
   HOST: string().trim().default('127.0.0.1'),
   PORT: number().typeError('${path} must be a number').integer().min(0).max(65535).default(3000),
   DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(1).default(10),
@@ -51,6 +58,8 @@ export interface Config {
   databasePoolSize: number;
   smtpUrl: string;
   mailFrom: string;
+  /** The address that members write to, for example to appeal a suspension. */
+  contactEmail: string;
   jwtSecret: string;
   trustedProxies: string[];
   host: string;
@@ -78,6 +87,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    contactEmail: settings.CONTACT_EMAIL ?? extractAddress(settings.MAIL_FROM),
     jwtSecret: settings.JWT_SECRET,
     trustedProxies: parseProxies(settings.TRUST_PROXY),
     host: settings.HOST,

@@ -2,8 +2,10 @@ import type { ContentKind } from '@atobanashi/contract/core/content';
 import { hasErrorCode } from '@atobanashi/contract/core/errors';
 import { sql } from 'kysely';
 import { isConstraintViolation } from '../database/database';
+import { runTransaction, type Transaction } from '../database/transaction';
 import { createNotFoundError } from '../http/errors';
 import type { RouteContext } from '../http/router';
+import { findFlagReasons, flagContent } from '../moderation/flags';
 import { notifyRepliesChanged, type ThreadRow } from './events';
 import { findIdempotentContentId, toIdempotencyColumns, type CreateRequest } from './idempotency';
 import { toTextColumns } from './rows';
@@ -18,17 +20,16 @@ interface NewChild {
 }
 
 async function insertChild(
-  context: RouteContext,
+  transaction: Transaction,
   request: CreateRequest,
   child: NewChild,
 ): Promise<string> {
   const authorId = request.viewer.id;
-  await context.throttles.replies.consumePoint(authorId);
   const columns = {
     kind: child.kind,
     author_id: authorId,
     parent_id: child.parentId,
-    created_at: context.clock.now(),
+    created_at: transaction.now,
     ...toTextColumns(child),
     ...toIdempotencyColumns(request),
   };
@@ -45,11 +46,22 @@ async function insertChild(
       RETURNING id
     )
     SELECT parent.*, child.id AS child_id FROM parent, child
-  `.execute(context.db);
+  `.execute(transaction.db);
   const [thread] = rows;
   if (!thread) throw createNotFoundError();
-  notifyRepliesChanged(context, thread, authorId);
+  notifyRepliesChanged(transaction, thread, authorId);
   return thread.child_id;
+}
+
+/** Like `createChild`, for a caller that has its own transaction, limit and idempotency. */
+export async function createChildInTransaction(
+  transaction: Transaction,
+  request: CreateRequest,
+  child: NewChild,
+): Promise<string> {
+  const id = await insertChild(transaction, request, child);
+  await flagContent(transaction, { ...child, id });
+  return id;
 }
 
 /** Inserts a reply or comment and counts it on its parent. Returns its id, also for a repeated request. */
@@ -59,7 +71,13 @@ export async function createChild(
   child: NewChild,
 ): Promise<string> {
   try {
-    return await insertChild(context, request, child);
+    await context.throttles.replies.consumePoint(request.viewer.id);
+    // Ordinary text takes one statement, which is a transaction by itself.
+    if (findFlagReasons(child).length === 0)
+      return await insertChild({ ...context, now: context.clock.now() }, request, child);
+    return await runTransaction(context, (transaction) =>
+      createChildInTransaction(transaction, request, child),
+    );
   } catch (error) {
     // Repeats are rare, so the key is looked up only after a refusal that a repeat can cause.
     const mayBeRepeat =

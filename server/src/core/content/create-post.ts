@@ -2,6 +2,7 @@ import type { ContentKind } from '@atobanashi/contract/core/content';
 import { HOUR_MS } from '../clock';
 import { acquireLock } from '../database/database';
 import type { Transaction } from '../database/transaction';
+import { flagContent } from '../moderation/flags';
 import { assertWithinQuota, recordQuotaUsage } from '../quotas';
 import { findIdempotentContentId, toIdempotencyColumns, type CreateRequest } from './idempotency';
 import { toTextColumns, type ContentText } from './rows';
@@ -41,5 +42,6 @@ export async function createPost(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await flagContent(transaction, { ...post, id });
   return { id, isNew: true };
 }

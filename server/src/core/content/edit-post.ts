@@ -1,6 +1,7 @@
 import { isWithinEditWindow } from '@atobanashi/contract/core/content';
 import { ApiError } from '@atobanashi/contract/core/errors';
 import type { Transaction } from '../database/transaction';
+import { flagContent } from '../moderation/flags';
 import { notifyContentChanged } from './events';
 import { lockOwnContent, type OwnContentKey } from './ownership';
 import { toTextColumns, type ContentText } from './rows';
@@ -18,15 +19,20 @@ export async function editOwnPost(
       'A post can be edited for 24 hours after its creation',
     );
   }
+  const text = { title: changes.title ?? post.title, body: changes.body ?? post.body };
   const edited = await transaction.db
     .updateTable('content')
     .set((eb) => ({
-      ...toTextColumns({ title: changes.title ?? post.title, body: changes.body ?? post.body }),
+      ...toTextColumns(text),
       edited_at: transaction.now,
       version: eb('version', '+', 1),
     }))
     .where('id', '=', post.id)
     .returning(['id', 'version', 'author_id'])
     .executeTakeFirstOrThrow();
-  if (post.status === 'visible') notifyContentChanged(transaction, 'contentChanged', edited);
+  if (post.status !== 'visible') return;
+  notifyContentChanged(transaction, 'contentChanged', edited);
+  // Unchanged text must not raise a flag that a moderator has already dismissed.
+  if (text.title !== post.title || text.body !== post.body)
+    await flagContent(transaction, { ...post, ...text });
 }

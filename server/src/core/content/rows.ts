@@ -1,10 +1,12 @@
 import type { Content, ContentStatus, Post } from '@atobanashi/contract/core/content';
+import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
 import { createExcerpt } from '@atobanashi/contract/core/text';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../users';
 
 export const CONTENT_COLUMNS = [
   'content.id',
   'content.status',
+  'content.hidden_reason',
   'content.version',
   'content.created_at',
   ...AUTHOR_COLUMNS,
@@ -13,6 +15,7 @@ export const CONTENT_COLUMNS = [
 export interface ContentRow extends AuthorRow {
   id: string;
   status: ContentStatus;
+  hidden_reason: ReportReason | null;
   version: number;
   created_at: Date;
 }
@@ -21,6 +24,7 @@ export function toContent(row: ContentRow): Content {
   return {
     id: row.id,
     status: row.status,
+    hiddenReason: row.status === 'hidden' ? (row.hidden_reason ?? 'other') : undefined,
     version: row.version,
     createdAt: row.created_at.toISOString(),
     author: toAuthor(row),

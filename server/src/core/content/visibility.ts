@@ -15,18 +15,29 @@ export function isNotBlockedBy(viewerId: string, userIdColumn: string): RawBuild
   )`;
 }
 
-function isRowVisibleTo(viewerId: string, alias: string): RawBuilder<boolean> {
+function hasStatusVisibleTo(viewerId: string, alias: string): RawBuilder<boolean> {
   const row = sql.table(alias);
-  return sql`(${row}.status = 'visible' OR (${row}.status = 'hidden' AND ${row}.author_id = ${viewerId}))
-    AND ${isNotBlockedBy(viewerId, `${alias}.author_id`)}`;
+  return sql`(${row}.status = 'visible' OR (${row}.status = 'hidden' AND ${row}.author_id = ${viewerId}))`;
+}
+
+function testRowAndParent(testRow: (alias: string) => RawBuilder<boolean>): RawBuilder<boolean> {
+  // A scalar subquery, because PostgreSQL may answer an EXISTS under OR by hashing the whole table.
+  return sql`${testRow('content')} AND (content.parent_id IS NULL OR (
+    SELECT ${testRow('ancestor')} FROM content AS ancestor WHERE ancestor.id = content.parent_id
+  ))`;
 }
 
 /** The visibility rule: the row of `content` and its parent must each pass by status and blocks. */
 export function isVisibleTo(viewerId: string): RawBuilder<boolean> {
-  // A scalar subquery, because PostgreSQL may answer an EXISTS under OR by hashing the whole table.
-  return sql`${isRowVisibleTo(viewerId, 'content')} AND (content.parent_id IS NULL OR (
-    SELECT ${isRowVisibleTo(viewerId, 'ancestor')} FROM content AS ancestor WHERE ancestor.id = content.parent_id
-  ))`;
+  return testRowAndParent(
+    (alias) =>
+      sql`${hasStatusVisibleTo(viewerId, alias)} AND ${isNotBlockedBy(viewerId, `${alias}.author_id`)}`,
+  );
+}
+
+/** The visibility rule without blocks, so that a member can block first and report afterwards. */
+export function isVisibleByStatusTo(viewerId: string): RawBuilder<boolean> {
+  return testRowAndParent((alias) => hasStatusVisibleTo(viewerId, alias));
 }
 
 /** Tests that the viewer may reply or react to the row of `content`. Hidden content takes neither. */

@@ -10,7 +10,7 @@ export interface Transaction {
 }
 
 export async function runTransaction<Result>(
-  services: Services,
+  services: Pick<Services, 'db' | 'clock' | 'publishNotification'>,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const notifications: LiveNotification[] = [];

@@ -31,7 +31,7 @@ function packPayloads(values: string[]): string[] {
 }
 
 /** Sends notifications in batches, because a NOTIFY inside each write would serialise commits. */
-export function createPublisher(db: Database, log: FastifyBaseLogger): Publisher {
+export function createPublisher(db: Database, log: Pick<FastifyBaseLogger, 'warn'>): Publisher {
   let pendingValues: string[] = [];
   let timer: NodeJS.Timeout | undefined;
   let lastFlush = Promise.resolve();

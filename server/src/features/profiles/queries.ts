@@ -7,7 +7,14 @@ import { AUTHOR_COLUMNS, toAuthor } from '../../core/users';
 export async function findUser(db: Database, id: string): Promise<User | null> {
   const row = await db
     .selectFrom('users')
-    .select([...AUTHOR_COLUMNS, 'role', 'status', 'age_confirmed_at', 'created_at'])
+    .select([
+      ...AUTHOR_COLUMNS,
+      'role',
+      'status',
+      'suspension_reason',
+      'age_confirmed_at',
+      'created_at',
+    ])
     .where('id', '=', id)
     .executeTakeFirst();
   const author = row && toAuthor(row);
@@ -16,6 +23,7 @@ export async function findUser(db: Database, id: string): Promise<User | null> {
     ...author,
     role: row.role,
     status: row.status,
+    suspensionReason: row.suspension_reason ?? undefined,
     ageConfirmedAt: row.age_confirmed_at.toISOString(),
     createdAt: row.created_at.toISOString(),
   };

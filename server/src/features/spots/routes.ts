@@ -1,7 +1,7 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
 import { parseBoundingBox } from '@atobanashi/contract/features/geography';
 import { spotEndpoints as endpoints } from '@atobanashi/contract/features/spots';
-import { createChild } from '../../core/content/create-child';
+import { createChildInTransaction } from '../../core/content/create-child';
 import { createPost } from '../../core/content/create-post';
 import { runTransaction } from '../../core/database/transaction';
 import type { RouteContext } from '../../core/http/router';
@@ -51,8 +51,8 @@ export function registerSpotRoutes(context: RouteContext): void {
         .execute();
       if (input.comment) {
         // The comment commits with the spot, whose row already holds the idempotency key.
-        await createChild(
-          { ...context, ...transaction },
+        await createChildInTransaction(
+          transaction,
           { ...call, idempotencyKey: undefined },
           { kind: 'spotComment', parentId: id, parentKinds: ['spot'], body: input.comment },
         );

@@ -1,0 +1,82 @@
+import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
+import { sql } from 'kysely';
+import type { Transaction } from '../../core/database/transaction';
+import { notifyQueueChanged } from '../../core/moderation/review-queue';
+
+export const AUTO_HIDE_REPORT_COUNT = 3;
+
+interface OpenReportSummary {
+  /** The open reports of active members, which alone count toward an automatic hide. */
+  countedReportCount: number;
+  mostReportedReason: ReportReason;
+  isAutoHidden: boolean;
+}
+
+export function summarizeOpenReports(
+  { db }: Transaction,
+  targetId: string,
+): Promise<OpenReportSummary> {
+  return db
+    .selectFrom('reports')
+    .leftJoin('users', 'users.id', 'reports.reporter_id')
+    .select([
+      sql<number>`(count(*) FILTER (WHERE users.status = 'active'))::integer`.as(
+        'countedReportCount',
+      ),
+      sql<ReportReason>`coalesce(mode() WITHIN GROUP (ORDER BY reason), 'other')`.as(
+        'mostReportedReason',
+      ),
+      sql<boolean>`EXISTS (SELECT FROM review_queue WHERE target_id = ${targetId} AND is_auto_hidden)`.as(
+        'isAutoHidden',
+      ),
+    ])
+    .where('reports.target_id', '=', targetId)
+    .where('reports.status', '=', 'open')
+    .executeTakeFirstOrThrow();
+}
+
+/** Removes the target from the queue, or updates its priority if some reports are still open. */
+async function updateQueueRow({ db }: Transaction, targetId: string): Promise<void> {
+  const openReasons = await db
+    .selectFrom('reports')
+    .select('reason')
+    .distinct()
+    .where('target_id', '=', targetId)
+    .where('status', '=', 'open')
+    .execute();
+  if (openReasons.length === 0) {
+    await db.deleteFrom('review_queue').where('target_id', '=', targetId).execute();
+    return;
+  }
+  await db
+    .updateTable('review_queue')
+    .set({ has_personal_info: openReasons.some(({ reason }) => reason === 'personalInfo') })
+    .where('target_id', '=', targetId)
+    .execute();
+}
+
+interface Resolution {
+  targetId: string;
+  status: 'dismissed' | 'actioned';
+  moderatorId: string;
+  /** Restricts the resolution to this member's report. */
+  reporterId?: string;
+}
+
+/** Closes open reports on a locked target. Returns whether there were any. */
+export async function closeReports(
+  transaction: Transaction,
+  { targetId, status, moderatorId, reporterId }: Resolution,
+): Promise<boolean> {
+  let update = transaction.db
+    .updateTable('reports')
+    .set({ status, resolved_by: moderatorId, resolved_at: transaction.now })
+    .where('target_id', '=', targetId)
+    .where('status', '=', 'open');
+  if (reporterId !== undefined) update = update.where('reporter_id', '=', reporterId);
+  const { numUpdatedRows } = await update.executeTakeFirst();
+  if (numUpdatedRows === 0n) return false;
+  await updateQueueRow(transaction, targetId);
+  await notifyQueueChanged(transaction);
+  return true;
+}
