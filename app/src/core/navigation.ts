@@ -6,6 +6,7 @@ import type {
 
 export type TabParamList = {
   Home: undefined;
+  Questions: undefined;
   MyPage: undefined;
 };
 
@@ -18,6 +19,9 @@ export type RootParamList = {
   Experience: { id: string };
   NewExperience: undefined;
   EditExperience: { id: string };
+  Question: { id: string };
+  NewQuestion: undefined;
+  EditQuestion: { id: string };
   EditProfile: undefined;
   Settings: undefined;
   Rules: undefined;

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useRootNavigation } from '../core/navigation';
 import { LikedExperienceList, MyExperienceList } from '../features/experiences/MyExperienceLists';
 import { ProfileSummary } from '../features/profiles/ProfileSummary';
+import { MyQuestionList } from '../features/questions/MyQuestionList';
 import { MyReplyList } from '../features/replies/MyReplyList';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
@@ -12,6 +13,7 @@ import { SegmentTabs } from '../ui/SegmentTabs';
 
 const SECTIONS = [
   { label: msg`My experiences`, List: MyExperienceList },
+  { label: msg`My questions`, List: MyQuestionList },
   { label: msg`Liked`, List: LikedExperienceList },
   { label: msg`My replies`, List: MyReplyList },
 ] as const;

@@ -12,6 +12,8 @@ import {
 import { ExperienceScreen } from '../features/experiences/ExperienceScreen';
 import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
 import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
+import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
+import { QuestionScreen } from '../features/questions/QuestionScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -39,6 +41,9 @@ export function RootNavigator({ status }: { status: Session['state']['status'] }
           <Stack.Screen name="Experience" component={ExperienceScreen} />
           <Stack.Screen name="NewExperience" component={NewExperienceScreen} />
           <Stack.Screen name="EditExperience" component={EditExperienceScreen} />
+          <Stack.Screen name="Question" component={QuestionScreen} />
+          <Stack.Screen name="NewQuestion" component={NewQuestionScreen} />
+          <Stack.Screen name="EditQuestion" component={EditQuestionScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />

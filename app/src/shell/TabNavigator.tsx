@@ -5,12 +5,14 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
 import { HomeScreen } from '../features/experiences/HomeScreen';
+import { QuestionsScreen } from '../features/questions/QuestionsScreen';
 import { Icon } from '../ui/Icon';
 import { useColors } from '../ui/theme';
 import { COLUMN_WIDTH } from '../ui/tokens';
@@ -45,6 +47,11 @@ export function TabNavigator(): ReactNode {
       }}
     >
       <Tab.Screen name="Home" component={HomeScreen} options={getTabOptions(t`Home`, House)} />
+      <Tab.Screen
+        name="Questions"
+        component={QuestionsScreen}
+        options={getTabOptions(t`Questions`, MessageCircleQuestionMark)}
+      />
       <Tab.Screen
         name="MyPage"
         component={MyPageScreen}

@@ -16,12 +16,16 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         Tabs: {
           screens: {
             Home: 'home',
+            Questions: 'questions',
             MyPage: 'me',
           },
         },
         NewExperience: 'experiences/new',
         Experience: 'experiences/:id',
         EditExperience: 'experiences/:id/edit',
+        NewQuestion: 'questions/new',
+        Question: 'questions/:id',
+        EditQuestion: 'questions/:id/edit',
         EditProfile: 'me/edit',
         Settings: 'settings',
         Rules: 'rules',

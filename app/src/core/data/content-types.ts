@@ -1,14 +1,16 @@
 import { experienceEndpoints, type Experience } from '@atobanashi/contract/features/experiences';
+import { questionEndpoints, type Question } from '@atobanashi/contract/features/questions';
 import type { Reply } from '@atobanashi/contract/features/replies';
 
 /** Every kind of content that the entity store holds. */
-export type AnyContent = Experience | Reply;
+export type AnyContent = Experience | Question | Reply;
 
 export type ContentOfKind<Kind extends AnyContent['kind']> = Extract<AnyContent, { kind: Kind }>;
 
 /** The endpoint that returns one post in full. Replies and comments are refetched with their thread. */
 export const POST_ENDPOINTS = {
   experience: experienceEndpoints.getExperience,
+  question: questionEndpoints.getQuestion,
 };
 
 export type PostKind = keyof typeof POST_ENDPOINTS;

@@ -47,6 +47,8 @@ export class EntityStore {
       if (content.version <= (this.removedVersionsById.get(content.id) ?? 0)) continue;
       const current = this.contentById.get(content.id);
       if (content.author) this.putAuthor(content.author);
+      if (content.kind === 'question' && content.helpfulReply)
+        this.putContents([content.helpfulReply]);
       else if (current?.author && !UNATTRIBUTABLE_KINDS.includes(content.kind))
         this.authorsById.set(current.author.id, null);
       this.setContent(current ? mergeContent(current, content) : content);

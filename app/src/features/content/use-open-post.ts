@@ -6,5 +6,6 @@ export function useOpenPost(): (kind: ContentKind, id: string) => void {
   const navigation = useRootNavigation();
   return (kind, id) => {
     if (kind === 'experience') navigation.navigate('Experience', { id });
+    if (kind === 'question') navigation.navigate('Question', { id });
   };
 }

@@ -9,7 +9,7 @@ import { Entry } from '../../ui/content/Entry';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { ExperienceByline } from './ExperienceByline';
+import { PostByline } from '../content/PostByline';
 import { ExperienceFacts } from './ExperienceFacts';
 import { ReactionButtons } from './ReactionButtons';
 
@@ -21,7 +21,7 @@ export const ExperienceCard = observer(function ExperienceCard({ id }: { id: str
   const openDetail = (): void => navigation.navigate('Experience', { id });
   return (
     <Entry endsWithControls>
-      <ExperienceByline experience={experience} />
+      <PostByline post={experience} />
       <Touchable role="link" onPress={openDetail}>
         <Column gap="sm">
           <ExperienceFacts experience={experience} />

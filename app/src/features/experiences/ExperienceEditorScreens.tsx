@@ -1,72 +1,30 @@
 import {
   experienceEndpoints,
   experienceInputSchema,
-  type Experience,
+  type ExperienceInput,
 } from '@atobanashi/contract/features/experiences';
-import { useLingui } from '@lingui/react/macro';
-import { observer } from 'mobx-react-lite';
+import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { useAccount } from '../../core/context';
-import { invalidateEndpoints, type DataSource } from '../../core/data/query-client';
-import { usePost } from '../../core/data/use-content';
-import { useDraftForm } from '../../core/forms/use-draft-form';
-import { useRootNavigation, type ScreenProps } from '../../core/navigation';
-import { PostPlaceholder } from '../../ui/content/PostPlaceholder';
+import type { ScreenProps } from '../../core/navigation';
+import { ExistingPostEditor, NewPostEditor, type PostEditorConfig } from '../content/PostEditors';
 import { ExperienceForm } from './ExperienceForm';
 
-function storeSavedExperience(source: DataSource, experience: Experience): Experience {
-  source.entities.putContents([experience]);
-  invalidateEndpoints(source, [
-    experienceEndpoints.listExperiences,
-    experienceEndpoints.listMyExperiences,
-  ]);
-  return experience;
+const EDITOR_CONFIG: PostEditorConfig<ExperienceInput> = {
+  kind: 'experience',
+  newTitle: msg`Share an experience`,
+  editTitle: msg`Edit experience`,
+  schema: experienceInputSchema,
+  emptyValues: { body: '' },
+  Form: ExperienceForm,
+  createPost: (callApi, values, idempotencyKey) =>
+    callApi(experienceEndpoints.createExperience, values, { idempotencyKey }),
+  updatePost: (callApi, values) => callApi(experienceEndpoints.updateExperience, values),
+};
+
+export function NewExperienceScreen(): ReactNode {
+  return <NewPostEditor config={EDITOR_CONFIG} />;
 }
 
-export function NewExperienceScreen({ navigation }: ScreenProps<'NewExperience'>): ReactNode {
-  const { t } = useLingui();
-  const account = useAccount();
-  const draftForm = useDraftForm({
-    draftKey: 'experience.new',
-    schema: experienceInputSchema,
-    defaultValues: { body: '' },
-    sendValues: async (values, idempotencyKey) =>
-      storeSavedExperience(
-        account,
-        await account.callApi(experienceEndpoints.createExperience, values, { idempotencyKey }),
-      ),
-    onSent: ({ id }) => navigation.replace('Experience', { id }),
-  });
-  return (
-    <ExperienceForm title={t`Share an experience`} submitLabel={t`Post`} draftForm={draftForm} />
-  );
-}
-
-export const EditExperienceScreen = observer(function EditExperienceScreen({
-  route,
-}: ScreenProps<'EditExperience'>): ReactNode {
-  const { t } = useLingui();
-  const query = usePost('experience', route.params.id);
-  if (query.post?.body === undefined)
-    return <PostPlaceholder title={t`Edit experience`} query={query} />;
-  return <ExperienceEditor key={query.post.id} experience={query.post} />;
-});
-
-function ExperienceEditor({ experience }: { experience: Experience }): ReactNode {
-  const { t } = useLingui();
-  const account = useAccount();
-  const navigation = useRootNavigation();
-  const { id } = experience;
-  const draftForm = useDraftForm({
-    draftKey: `experience.${id}`,
-    schema: experienceInputSchema,
-    defaultValues: experienceInputSchema.cast(experience, { stripUnknown: true }),
-    sendValues: async (values) =>
-      storeSavedExperience(
-        account,
-        await account.callApi(experienceEndpoints.updateExperience, { id, ...values }),
-      ),
-    onSent: () => navigation.popTo('Experience', { id }),
-  });
-  return <ExperienceForm title={t`Edit experience`} submitLabel={t`Save`} draftForm={draftForm} />;
+export function EditExperienceScreen({ route }: ScreenProps<'EditExperience'>): ReactNode {
+  return <ExistingPostEditor config={EDITOR_CONFIG} id={route.params.id} />;
 }

@@ -6,22 +6,16 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type { DraftForm } from '../../core/forms/use-draft-form';
 import { ChipField } from '../../ui/form/ChipField';
 import { Field } from '../../ui/form/Field';
 import { PostFormScreen } from '../../ui/form/PostFormScreen';
 import { TextField } from '../../ui/form/TextField';
+import type { PostFormProps } from '../content/PostEditors';
 import { AppNameField } from './AppNameField';
 import { getAgeBandOptions, getGenderOptions } from './labels';
 import { StarInput } from './Stars';
 
-interface ExperienceFormProps {
-  title: string;
-  submitLabel: string;
-  draftForm: DraftForm<ExperienceInput>;
-}
-
-export function ExperienceForm(props: ExperienceFormProps): ReactNode {
+export function ExperienceForm(props: PostFormProps<ExperienceInput>): ReactNode {
   const { t, i18n } = useLingui();
   const { control } = props.draftForm.form;
   const labels = {

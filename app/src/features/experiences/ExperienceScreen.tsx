@@ -9,7 +9,7 @@ import { Row } from '../../ui/Layout';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { ThreadScreen } from '../replies/ThreadScreen';
-import { ExperienceByline } from './ExperienceByline';
+import { PostByline } from '../content/PostByline';
 import { ExperienceFacts } from './ExperienceFacts';
 import { ReactionButtons } from './ReactionButtons';
 
@@ -32,7 +32,7 @@ export const ExperienceScreen = observer(function ExperienceScreen({
       header={
         <>
           <Entry>
-            <ExperienceByline experience={experience} onDeleted={navigation.goBack} />
+            <PostByline post={experience} onDeleted={navigation.goBack} />
             <ExperienceFacts experience={experience} />
             <Text selectable>{experience.body ?? experience.excerpt}</Text>
             <Row isWrapping>

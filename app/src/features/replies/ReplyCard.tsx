@@ -20,11 +20,17 @@ interface ReplyCardProps {
   id: string;
   /** Adds a link to what the reply answers, for a list outside its thread. */
   showsParent?: boolean;
+  /** Shown above the author. */
+  badge?: ReactNode;
+  /** Shown below the text. */
+  action?: ReactNode;
 }
 
 export const ReplyCard = observer(function ReplyCard({
   id,
   showsParent,
+  badge,
+  action,
 }: ReplyCardProps): ReactNode {
   const styles = useStyles();
   const account = useAccount();
@@ -33,6 +39,7 @@ export const ReplyCard = observer(function ReplyCard({
   if (!reply) return null;
   return (
     <Entry>
+      {badge}
       <Byline
         content={reply}
         menu={
@@ -44,6 +51,7 @@ export const ReplyCard = observer(function ReplyCard({
         }
       />
       <Text selectable>{reply.body}</Text>
+      {action}
       {showsParent && (
         <Touchable
           role="link"

@@ -21,6 +21,9 @@ interface ThreadScreenProps {
   header: ReactElement;
   composerLabel: string;
   emptyMessage: string;
+  /** Listed first, whichever page it lies on. */
+  pinnedReplyId?: string | null;
+  renderReply?(id: string): ReactElement;
 }
 
 /** A post with its live replies and the reply box. */
@@ -30,6 +33,8 @@ export const ThreadScreen = observer(function ThreadScreen({
   header,
   composerLabel,
   emptyMessage,
+  pinnedReplyId,
+  renderReply = (id) => <ReplyCard id={id} />,
 }: ThreadScreenProps): ReactNode {
   const { id: parentId, replyVersion } = post;
   const account = useAccount();
@@ -39,9 +44,12 @@ export const ThreadScreen = observer(function ThreadScreen({
   const query = useContentIds(replyEndpoints.listReplies, { parentId });
   // The member's new replies show at once, even if they lie on a page that has not been loaded.
   const [sentIds, setSentIds] = useState<string[]>([]);
-  const items = query.items && [
-    ...new Set([...query.items, ...sentIds.filter((id) => entities.hasContent(id))]),
-  ];
+  const pinnedIds = pinnedReplyId ? [pinnedReplyId] : [];
+  const items =
+    query.items &&
+    [...new Set([...pinnedIds, ...query.items, ...sentIds])].filter((id) =>
+      entities.hasContent(id),
+    );
 
   const initialReplyVersion = useRef(replyVersion);
   useEffect(() => {
@@ -76,7 +84,7 @@ export const ThreadScreen = observer(function ThreadScreen({
         listRef={listRef}
         query={{ ...query, items }}
         header={header}
-        renderItem={(id) => <ReplyCard id={id} />}
+        renderItem={renderReply}
         emptyState={<EmptyState icon={MessageCircle} message={emptyMessage} />}
         onRefresh={() => refetchPost(account, parentId)}
         onContentSizeChange={scrollToSentReply}
