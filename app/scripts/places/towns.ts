@@ -10,6 +10,8 @@ const CAPITAL_FEATURE_CODES = ['PPLA', 'PPLC'];
 // GeoNames records whose best Japanese alias is misspelt or incomplete.
 const NAME_CORRECTIONS: Record<string, string> = {
   さいたま: 'さいたま市',
+  調布ヶ丘: '調布市',
+  加古川町本町: '加古川市',
   茨城市: '茨木市',
   松坂市: '松阪市',
   仁賀保市: 'にかほ市',

@@ -5,6 +5,11 @@ import type { Place } from './place';
 import { decodePlace, findRowsContaining, type PlaceIndex, type PlaceRow } from './place-index';
 import { createRanker, createStationKey, MAX_RESULT_COUNT, RANK, type Match } from './ranking';
 
+interface Term {
+  word: string;
+  namesakes: Match[];
+}
+
 // Each word costs up to two scans of the index.
 const MAX_WORD_COUNT = 4;
 
@@ -24,6 +29,7 @@ const DIRECTIONS_SUFFIX_PATTERN = /(?:[東西南北]口|中央口|改札|の?(?:
 // Kanji or kana only, because most Latin words start or end with some short station name.
 const EMBEDDED_NAME_PATTERN = /^[ぁ-ゖー々一-鿿]+$/;
 const SHORT_KANA_PATTERN = /^[ぁ-ゖー]{1,3}$/;
+const SCRIPT_RUN_PATTERN = /[々一-鿿]+|[^々一-鿿]+/g;
 const MAX_EMBEDDED_NAME_LENGTH = 8;
 // Common nouns that are also the whole name of a small station.
 const GENERIC_WORDS = ['公園', '市場', '大学', '学校', '中央', '神社', '温泉', '海岸', '大橋'];
@@ -58,11 +64,25 @@ function findMatchesInAreas(index: PlaceIndex, term: string, areas: Place[]): Ma
   const matches = findMatches(index, term, ([, , , , , lat, lon]) =>
     areas.some((area) => getDistanceMeters(area, { lat, lon }) <= AREA_RADIUS_METERS[area.kind]),
   );
+  // A single character occurs in too many names to count unless it is the whole name.
   // Size is discounted by distance, so "大阪 水族館" lists Osaka's aquarium before Kyoto's.
-  return matches.map((match) => {
-    const meters = Math.min(...areas.map((area) => getDistanceMeters(area, match.place)));
-    return { ...match, size: match.size / (1 + meters / 1000) };
-  });
+  return matches
+    .filter(({ rank }) => term.length > 1 || rank === RANK.exact)
+    .map((match) => {
+      const meters = Math.min(...areas.map((area) => getDistanceMeters(area, match.place)));
+      return { ...match, size: match.size / (1 + meters / 1000) };
+    });
+}
+
+/** Returns the places whose keys contain every word. なら公園 needs a kana key and a kanji key. */
+function findMatchesOfAllWords(index: PlaceIndex, words: string[]): Match[] {
+  const [firstRun = '', ...otherRuns] = words.flatMap(
+    (word) => word.match(SCRIPT_RUN_PATTERN) ?? [],
+  );
+  const rankers = otherRuns.map(createRanker);
+  return findMatches(index, firstRun, (row) =>
+    rankers.every((rankPlace) => rankPlace(row[0], row[2]) !== RANK.none),
+  );
 }
 
 function isEmbeddedPlaceName(index: PlaceIndex, text: string): boolean {
@@ -84,30 +104,33 @@ function splitAtPlaceName(index: PlaceIndex, text: string): string[] {
   return [text];
 }
 
+/** Returns the words with their namesakes, from the narrowest place to the widest. */
+function createTerms(index: PlaceIndex, words: string[]): Term[] {
+  // A landmark is what a query asks for and never its area, however well known it is.
+  const getExtent = ({ namesakes: [biggest] }: Term): number =>
+    biggest && biggest.place.kind !== 'landmark' ? biggest.size : 0;
+  return words
+    .map((word) => ({ word, namesakes: findNamesakes(index, word) }))
+    .sort((a, b) => getExtent(a) - getExtent(b));
+}
+
 /** Searches for each word inside the narrowest area that another word names. */
 function searchWords(index: PlaceIndex, words: string[]): Match[] {
-  const terms = words
-    .map((word) => {
-      const namesakes = findNamesakes(index, word);
-      return { word, namesakes, size: namesakes[0]?.size ?? 0 };
-    })
-    .sort((a, b) => a.size - b.size);
+  const terms = createTerms(index, words);
   // A single character (the 坂 of 北野坂) names a place mostly by chance, so it is tried last.
   const areaTerms = terms
     .filter(({ namesakes }) => namesakes.length > 0)
     .sort((a, b) => Number(a.word.length === 1) - Number(b.word.length === 1));
   // No indexed place matches "渋谷 カフェ", but 渋谷 takes the map to the right area.
-  const areaMatches = (areaTerms[0]?.namesakes ?? []).map((match) => ({
-    ...match,
-    rank: RANK.partial,
-  }));
+  const wordMatches = areaTerms[0]?.namesakes ?? findMatches(index, words[0] ?? '');
+  const partialMatches = wordMatches.map((match) => ({ ...match, rank: RANK.partial }));
 
   for (const term of terms) {
     const areas = areaTerms.find((other) => other !== term)?.namesakes.map(({ place }) => place);
     const matches = areas ? findMatchesInAreas(index, term.word, areas) : [];
-    if (matches.length > 0) return [...matches, ...areaMatches];
+    if (matches.length > 0) return [...matches, ...partialMatches];
   }
-  return areaMatches;
+  return [...findMatchesOfAllWords(index, words), ...partialMatches];
 }
 
 /** Searches for `query` as one name and, if nothing matches, as an area and a name. */
