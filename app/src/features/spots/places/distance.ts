@@ -1,12 +1,14 @@
+import * as geography from '@atobanashi/contract/features/geography';
+
+/** Geocoder results name the longitude `lon`, whereas the API names it `lng`. */
 export interface Coordinates {
   lat: number;
   lon: number;
 }
 
-const METERS_PER_DEGREE = 111_195;
-
-/** Returns the equirectangular distance, which is accurate at the scale of a prefecture. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
-  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
-  return Math.hypot(to.lat - from.lat, (to.lon - from.lon) * longitudeScale) * METERS_PER_DEGREE;
+  return geography.getDistanceMeters(
+    { lat: from.lat, lng: from.lon },
+    { lat: to.lat, lng: to.lon },
+  );
 }
