@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { createThemedStyles } from '../../ui/theme';
+import { CARD_SHADOW, RADIUS } from '../../ui/tokens';
+
+/** The raised paper of a genre tile or a topic card. It fills its parent. */
+export function CardSurface({ style, children, ...props }: ViewProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.surface, style]}>
+      <View style={styles.clip}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  surface: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: CARD_SHADOW,
+  },
+  clip: { flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.sheet - 1, overflow: 'hidden' },
+}));

@@ -1,0 +1,45 @@
+import { ApiError } from '@atobanashi/contract/core/errors';
+import { MAX_GENRE_COUNT, talkEndpoints as endpoints } from '@atobanashi/contract/features/talk';
+import { createNotFoundError } from '../../core/http/errors';
+import type { RouteContext } from '../../core/http/router';
+import { editLibrary } from './edit-library';
+import { moveRow } from './queries';
+
+const table = 'talk_genres';
+
+export function registerGenreEditorRoutes(context: RouteContext): void {
+  const { addRoute } = context;
+
+  addRoute(endpoints.createTalkGenre, ({ input: { name, nameEn, icon, order } }) =>
+    editLibrary(context, async ({ db }, { genres }) => {
+      const isRepeat = genres.some(
+        (genre) => genre.name === name && genre.nameEn === nameEn && genre.icon === icon,
+      );
+      if (isRepeat) return;
+      if (genres.length >= MAX_GENRE_COUNT)
+        throw new ApiError('too_large', `The library holds at most ${MAX_GENRE_COUNT} genres`);
+      const { id } = await db
+        .insertInto(table)
+        .values({ name, name_en: nameEn, icon, position: 0 })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      await moveRow(db, { table, id, siblings: genres, order });
+    }),
+  );
+
+  addRoute(endpoints.updateTalkGenre, ({ input }) =>
+    editLibrary(context, async ({ db }, { genres }) => {
+      const genre = genres.find(({ id }) => id === input.id);
+      if (!genre) throw createNotFoundError();
+      const { id, name, nameEn, icon, order } = { ...genre, ...input };
+      await db.updateTable(table).set({ name, name_en: nameEn, icon }).where('id', '=', id).execute();
+      await moveRow(db, { table, id, siblings: genres, order });
+    }),
+  );
+
+  addRoute(endpoints.deleteTalkGenre, ({ input }) =>
+    editLibrary(context, async ({ db }) => {
+      await db.deleteFrom(table).where('id', '=', input.id).execute();
+    }),
+  );
+}
