@@ -10,6 +10,7 @@ import { replyEndpoints } from './features/replies';
 import { reportEndpoints } from './features/reports';
 import { spotEndpoints } from './features/spots';
 import { systemEndpoints } from './features/system';
+import { talkEndpoints } from './features/talk';
 
 /** Every endpoint, by operation id. The server refuses to register one that is not listed. */
 export const allEndpoints = {
@@ -24,4 +25,5 @@ export const allEndpoints = {
   ...reportEndpoints,
   ...spotEndpoints,
   ...systemEndpoints,
+  ...talkEndpoints,
 } satisfies Record<string, Endpoint>;

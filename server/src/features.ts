@@ -15,6 +15,7 @@ import { eraseReportTextsJob } from './features/reports/jobs';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerSpotRoutes } from './features/spots/routes';
 import { registerSystemRoutes } from './features/system/routes';
+import { registerTalkRoutes } from './features/talk/routes';
 
 export function registerFeatureRoutes(context: RouteContext): void {
   registerAuthRoutes(context);
@@ -28,6 +29,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerReportRoutes(context);
   registerSpotRoutes(context);
   registerSystemRoutes(context);
+  registerTalkRoutes(context);
 }
 
 export const featureJobs: Job[] = [

@@ -7,6 +7,7 @@ import type {
 export type TabParamList = {
   Home: undefined;
   Questions: undefined;
+  Talk: undefined;
   MyPage: undefined;
 };
 
@@ -22,6 +23,7 @@ export type RootParamList = {
   Question: { id: string };
   NewQuestion: undefined;
   EditQuestion: { id: string };
+  TalkDeck: { deckId: string };
   EditProfile: undefined;
   Settings: undefined;
   Rules: undefined;

@@ -26,6 +26,8 @@ export interface Platform {
   watchNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
   /** Calls `listener` on each change. The app starts in the foreground. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Calls `listener` with the name of each key pressed without a modifier, such as `ArrowLeft`. */
+  watchKeyPresses(listener: (key: string) => void): Unsubscribe;
   /** Returns the ISO 639 code of the device's first language, such as `ja`. */
   getLanguageCode(): string | null;
   createUuid(): string;

@@ -14,6 +14,7 @@ import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
 import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
 import { QuestionScreen } from '../features/questions/QuestionScreen';
+import { DeckScreen } from '../features/talk/DeckScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -44,6 +45,12 @@ export function RootNavigator({ status }: { status: Session['state']['status'] }
           <Stack.Screen name="Question" component={QuestionScreen} />
           <Stack.Screen name="NewQuestion" component={NewQuestionScreen} />
           <Stack.Screen name="EditQuestion" component={EditQuestionScreen} />
+          {/* On iOS 26 a right swipe anywhere would go back instead of turning the card. */}
+          <Stack.Screen
+            name="TalkDeck"
+            component={DeckScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />

@@ -6,6 +6,7 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
 import { HomeScreen } from '../features/experiences/HomeScreen';
 import { QuestionsScreen } from '../features/questions/QuestionsScreen';
+import { TalkScreen } from '../features/talk/TalkScreen';
+import { useTalkLibrary } from '../features/talk/use-talk-library';
 import { Icon } from '../ui/Icon';
 import { useColors } from '../ui/theme';
 import { COLUMN_WIDTH } from '../ui/tokens';
@@ -35,6 +38,8 @@ export function TabNavigator(): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // Loaded here, so that Talk works offline even if its tab was never opened.
+  useTalkLibrary();
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -51,6 +56,11 @@ export function TabNavigator(): ReactNode {
         name="Questions"
         component={QuestionsScreen}
         options={getTabOptions(t`Questions`, MessageCircleQuestionMark)}
+      />
+      <Tab.Screen
+        name="Talk"
+        component={TalkScreen}
+        options={getTabOptions(t`Talk`, MessagesSquare)}
       />
       <Tab.Screen
         name="MyPage"

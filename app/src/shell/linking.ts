@@ -17,6 +17,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
           screens: {
             Home: 'home',
             Questions: 'questions',
+            Talk: 'talk',
             MyPage: 'me',
           },
         },
@@ -26,6 +27,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         NewQuestion: 'questions/new',
         Question: 'questions/:id',
         EditQuestion: 'questions/:id/edit',
+        TalkDeck: 'talk/:deckId',
         EditProfile: 'me/edit',
         Settings: 'settings',
         Rules: 'rules',

@@ -17,7 +17,10 @@ import { getGenreName } from './localized-text';
 import { STARRED_DECK_ID, TalkStore } from './talk-store';
 import { useTalkLibrary } from './use-talk-library';
 
-export const DeckScreen = observer(function DeckScreen({ navigation, route }: ScreenProps<'TalkDeck'>): ReactNode {
+export const DeckScreen = observer(function DeckScreen({
+  navigation,
+  route,
+}: ScreenProps<'TalkDeck'>): ReactNode {
   const { t, i18n } = useLingui();
   const { deckId } = route.params;
   const store = useAccount().getStore(TalkStore);
@@ -28,7 +31,8 @@ export const DeckScreen = observer(function DeckScreen({ navigation, route }: Sc
   const library = query.data;
   const isStarredDeck = deckId === STARRED_DECK_ID;
   const genre = library?.genres.find(({ id }) => id === deckId);
-  if (!library || (!genre && !isStarredDeck)) return <PostPlaceholder title={t`Talk`} query={query} />;
+  if (!library || (!genre && !isStarredDeck))
+    return <PostPlaceholder title={t`Talk`} query={query} />;
 
   const title = genre ? getGenreName(genre, i18n.locale) : t`Starred topics`;
   const topicIds = library.topics
@@ -44,7 +48,12 @@ export const DeckScreen = observer(function DeckScreen({ navigation, route }: Sc
               ? t`Star the topics you like before a date, and they will be waiting here.`
               : t`There are no topics here yet.`
           }
-          action={<Button label={t`Choose a genre`} onPress={() => navigation.popTo('Tabs', { screen: 'Talk' })} />}
+          action={
+            <Button
+              label={t`Choose a genre`}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Talk' })}
+            />
+          }
         />
       </Screen>
     );
@@ -63,7 +72,11 @@ export const DeckScreen = observer(function DeckScreen({ navigation, route }: Sc
         />
       }
     >
-      <DeckView library={library} deck={deck} onChange={(changedDeck) => store.setDeck(deckId, changedDeck)} />
+      <DeckView
+        library={library}
+        deck={deck}
+        onChange={(changedDeck) => store.setDeck(deckId, changedDeck)}
+      />
     </Screen>
   );
 });

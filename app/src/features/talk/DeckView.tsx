@@ -77,7 +77,11 @@ export function DeckView({ library, deck, onChange }: DeckViewProps): ReactNode 
           onSwipeLeft={hasOtherTopics ? goToNext : undefined}
           onSwipeRight={hasPrevious ? goToPrevious : undefined}
         >
-          <TopicCard topic={topic} icon={genre.icon} genreTopicCount={getGenreTopics(library, genre.id).length} />
+          <TopicCard
+            topic={topic}
+            icon={genre.icon}
+            genreTopicCount={getGenreTopics(library, genre.id).length}
+          />
         </SwipeCard>
       </View>
       <Column gap="md" style={styles.controls}>
@@ -85,7 +89,12 @@ export function DeckView({ library, deck, onChange }: DeckViewProps): ReactNode 
           {`${deck.index + 1} / ${deck.topicIds.length}`}
         </Text>
         <Row gap="lg">
-          <IconButton icon={ArrowLeft} label={t`Previous topic`} isDisabled={!hasPrevious} onPress={goToPrevious} />
+          <IconButton
+            icon={ArrowLeft}
+            label={t`Previous topic`}
+            isDisabled={!hasPrevious}
+            onPress={goToPrevious}
+          />
           <Column isFlexible>
             <Button
               icon={Shuffle}
@@ -94,7 +103,12 @@ export function DeckView({ library, deck, onChange }: DeckViewProps): ReactNode 
               onPress={() => changeDeck(showRandom(deck, Math.random()))}
             />
           </Column>
-          <IconButton icon={ArrowRight} label={t`Next topic`} isDisabled={!hasOtherTopics} onPress={goToNext} />
+          <IconButton
+            icon={ArrowRight}
+            label={t`Next topic`}
+            isDisabled={!hasOtherTopics}
+            onPress={goToNext}
+          />
         </Row>
       </Column>
     </GestureHandlerRootView>

@@ -16,7 +16,11 @@ interface SwipeCardProps {
   children: ReactNode;
 }
 
-function createAnimation(value: Animated.Value, toValue: number, duration: number): Animated.CompositeAnimation {
+function createAnimation(
+  value: Animated.Value,
+  toValue: number,
+  duration: number,
+): Animated.CompositeAnimation {
   return Animated.timing(value, {
     toValue,
     duration,
@@ -26,7 +30,12 @@ function createAnimation(value: Animated.Value, toValue: number, duration: numbe
 }
 
 /** Follows a horizontal drag and leaves the screen on a swipe. Give each card its own `key`. */
-export function SwipeCard({ onSwipeLeft, onSwipeRight, isMotionReduced, children }: SwipeCardProps): ReactNode {
+export function SwipeCard({
+  onSwipeLeft,
+  onSwipeRight,
+  isMotionReduced,
+  children,
+}: SwipeCardProps): ReactNode {
   const { width } = useWindowDimensions();
   const [translateX] = useState(() => new Animated.Value(0));
   const [scale] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0.95));
@@ -60,7 +69,9 @@ export function SwipeCard({ onSwipeLeft, onSwipeRight, isMotionReduced, children
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ translateX }, { rotate }, { scale }] }]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { transform: [{ translateX }, { rotate }, { scale }] }]}
+      >
         {children}
       </Animated.View>
     </GestureDetector>

@@ -30,7 +30,11 @@ export const TalkScreen = observer(function TalkScreen(): ReactNode {
 
   function renderGenres(): ReactNode {
     if (!library)
-      return error && !isFetching ? <LoadError error={error} onRetry={refetchLibrary} /> : <GenreGridSkeleton />;
+      return error && !isFetching ? (
+        <LoadError error={error} onRetry={refetchLibrary} />
+      ) : (
+        <GenreGridSkeleton />
+      );
     if (library.genres.length > 0) return <GenreGrid library={library} />;
     return (
       <EmptyState

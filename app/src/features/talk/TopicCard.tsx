@@ -26,7 +26,11 @@ interface TopicCardProps {
   genreTopicCount: number;
 }
 
-export const TopicCard = observer(function TopicCard({ topic, icon, genreTopicCount }: TopicCardProps): ReactNode {
+export const TopicCard = observer(function TopicCard({
+  topic,
+  icon,
+  genreTopicCount,
+}: TopicCardProps): ReactNode {
   const { t, i18n } = useLingui();
   const styles = useStyles();
   const { platform } = useApp();
@@ -64,7 +68,12 @@ export const TopicCard = observer(function TopicCard({ topic, icon, genreTopicCo
           onPress={toggleStar}
           style={styles.star}
         >
-          <Icon icon={Star} size={24} color={isStarred ? 'star' : 'outline'} fill={isStarred ? 'star' : undefined} />
+          <Icon
+            icon={Star}
+            size={24}
+            color={isStarred ? 'star' : 'outline'}
+            fill={isStarred ? 'star' : undefined}
+          />
         </Touchable>
       </Row>
     </CardSurface>
@@ -74,13 +83,23 @@ export const TopicCard = observer(function TopicCard({ topic, icon, genreTopicCo
 const useStyles = createThemedStyles((colors) => ({
   // A browser resets `touch-action` at each scroller, and would cancel a horizontal drag there.
   scroller: { flex: 1, ...Platform.select({ web: { touchAction: 'pan-y' } }) },
-  body: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xl, paddingBottom: SPACE.lg },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xl,
+    paddingBottom: SPACE.lg,
+  },
   topic: {
     fontSize: 23,
     lineHeight: 38,
     ...Platform.select({ web: { wordBreak: 'auto-phrase', textWrap: 'balance' } }),
   },
-  footer: { marginHorizontal: SPACE.page, paddingVertical: SPACE.xs, borderTopWidth: 1, borderTopColor: colors.divider },
+  footer: {
+    marginHorizontal: SPACE.page,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   dot: { width: 7, height: 7, borderRadius: RADIUS.full, backgroundColor: colors.divider },
   filledDot: { backgroundColor: colors.textMuted },
   star: { alignItems: 'center', marginRight: -SPACE.sm },

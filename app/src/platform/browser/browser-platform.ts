@@ -3,6 +3,7 @@ import { getLanguageCode } from '../common/language';
 import { openLink } from '../common/open-link';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
+import { watchKeyPresses } from './keyboard';
 import { watchNetwork } from './network';
 import { RefreshControl } from './RefreshControl';
 import { browserStorage } from './storage';
@@ -14,6 +15,7 @@ export const browserPlatform: Platform = {
   secrets: browserStorage,
   watchNetwork,
   watchForeground,
+  watchKeyPresses,
   getLanguageCode,
   createUuid,
   pickSquareImage,

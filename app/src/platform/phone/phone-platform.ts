@@ -21,6 +21,10 @@ export const phonePlatform: Platform = {
   pickSquareImage,
   openLink,
   RefreshControl,
+  watchKeyPresses() {
+    // React Native has no app-wide event for hardware keys.
+    return () => undefined;
+  },
   playSelectionFeedback() {
     void selectionAsync();
   },

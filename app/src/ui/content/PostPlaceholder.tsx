@@ -16,7 +16,7 @@ export function PostPlaceholder({
   query,
 }: {
   title: string;
-  query: PostQuery<unknown>;
+  query: Omit<PostQuery<unknown>, 'post'>;
 }): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();

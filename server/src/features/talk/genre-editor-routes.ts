@@ -32,7 +32,11 @@ export function registerGenreEditorRoutes(context: RouteContext): void {
       const genre = genres.find(({ id }) => id === input.id);
       if (!genre) throw createNotFoundError();
       const { id, name, nameEn, icon, order } = { ...genre, ...input };
-      await db.updateTable(table).set({ name, name_en: nameEn, icon }).where('id', '=', id).execute();
+      await db
+        .updateTable(table)
+        .set({ name, name_en: nameEn, icon })
+        .where('id', '=', id)
+        .execute();
       await moveRow(db, { table, id, siblings: genres, order });
     }),
   );

@@ -19,7 +19,9 @@ export async function loadLibrary(db: Database): Promise<TalkLibrary> {
     .selectFrom('talk_topics')
     .select(['id', 'genre_id as genreId', 'text', 'text_en as textEn'])
     .select(
-      sql<number>`row_number() OVER (PARTITION BY genre_id ORDER BY position, id)::integer`.as('order'),
+      sql<number>`row_number() OVER (PARTITION BY genre_id ORDER BY position, id)::integer`.as(
+        'order',
+      ),
     )
     .orderBy('genre_id')
     .orderBy('order')

@@ -1,5 +1,9 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
-import { getGenreTopics, MAX_TOPIC_COUNT, talkEndpoints as endpoints } from '@atobanashi/contract/features/talk';
+import {
+  getGenreTopics,
+  MAX_TOPIC_COUNT,
+  talkEndpoints as endpoints,
+} from '@atobanashi/contract/features/talk';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
 import { editLibrary } from './edit-library';
