@@ -7,6 +7,7 @@ import { moderationEndpoints } from './features/moderation';
 import { profileEndpoints } from './features/profiles';
 import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
+import { searchEndpoints } from './features/search';
 import { reportEndpoints } from './features/reports';
 import { spotEndpoints } from './features/spots';
 import { systemEndpoints } from './features/system';
@@ -22,6 +23,7 @@ export const allEndpoints = {
   ...profileEndpoints,
   ...questionEndpoints,
   ...replyEndpoints,
+  ...searchEndpoints,
   ...reportEndpoints,
   ...spotEndpoints,
   ...systemEndpoints,

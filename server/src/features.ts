@@ -11,6 +11,7 @@ import { registerModerationRoutes } from './features/moderation/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
+import { registerSearchRoutes } from './features/search/routes';
 import { eraseReportTextsJob } from './features/reports/jobs';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerSpotRoutes } from './features/spots/routes';
@@ -26,6 +27,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerProfileRoutes(context);
   registerQuestionRoutes(context);
   registerReplyRoutes(context);
+  registerSearchRoutes(context);
   registerReportRoutes(context);
   registerSpotRoutes(context);
   registerSystemRoutes(context);

@@ -6,6 +6,7 @@ import { flagContent } from '../moderation/flags';
 import { assertWithinQuota, recordQuotaUsage } from '../quotas';
 import { findIdempotentContentId, toIdempotencyColumns, type CreateRequest } from './idempotency';
 import { toTextColumns, type ContentText } from './rows';
+import { writeSearchDocument } from './search-document';
 
 const MAX_POSTS_PER_HOUR = 10;
 
@@ -43,5 +44,6 @@ export async function createPost(
     .returning('id')
     .executeTakeFirstOrThrow();
   await flagContent(transaction, { ...post, id });
+  await writeSearchDocument(transaction, { id, ...post });
   return { id, isNew: true };
 }

@@ -5,6 +5,7 @@ import { flagContent } from '../moderation/flags';
 import { notifyContentChanged } from './events';
 import { lockOwnContent, type OwnContentKey } from './ownership';
 import { toTextColumns, type ContentText } from './rows';
+import { writeSearchDocument } from './search-document';
 
 /** Applies `changes` to the viewer's own post and marks it as edited. Its status stays. */
 export async function editOwnPost(
@@ -30,6 +31,7 @@ export async function editOwnPost(
     .where('id', '=', post.id)
     .returning(['id', 'version', 'author_id'])
     .executeTakeFirstOrThrow();
+  await writeSearchDocument(transaction, { ...post, ...text });
   if (post.status !== 'visible') return;
   notifyContentChanged(transaction, 'contentChanged', edited);
   // Unchanged text must not raise a flag that a moderator has already dismissed.

@@ -1,6 +1,9 @@
 import { PAGE_SIZE, type Page } from '@atobanashi/contract/core/paging';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 
+/** The cursor before the first page of a descending list. */
+export const MAX_BIGINT = '9223372036854775807';
+
 interface PageOptions<Column, Row, Item> {
   /** A unique bigint column. Its value in the last row is the next cursor. */
   orderBy: Column;

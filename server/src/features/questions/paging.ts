@@ -4,11 +4,10 @@ import { PAGE_SIZE, type Page } from '@atobanashi/contract/core/paging';
 import type { Question } from '@atobanashi/contract/features/questions';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
-import { fetchPage } from '../../core/database/paging';
+import { fetchPage, MAX_BIGINT } from '../../core/database/paging';
 import { toQuestion, type QuestionQuery, type QuestionRow } from './queries';
 
 const UNANSWERED_CURSOR_PATTERN = /^(\d{1,18})-([01])-(\d{1,18})$/;
-const MAX_BIGINT = '9223372036854775807';
 
 interface UnansweredCursor {
   /** The latest row of `question_state_changes` when the first page was read. */

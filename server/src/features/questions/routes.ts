@@ -10,6 +10,7 @@ import { runTransaction } from '../../core/database/transaction';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
 import { selectReplies } from '../replies/queries';
+import { writeQuestionKeywords } from '../search/similar-questions';
 import { fetchNewestPage, fetchUnansweredFirstPage } from './paging';
 import { getQuestion, selectQuestions, toQuestion } from './queries';
 
@@ -42,7 +43,10 @@ export function registerQuestionRoutes(context: RouteContext): void {
     runTransaction(context, async (transaction) => {
       const { category, ...text } = call.input;
       const { id, isNew } = await createPost(transaction, call, { kind: 'question', ...text });
-      if (isNew) await transaction.db.insertInto('questions').values({ id, category }).execute();
+      if (isNew) {
+        await transaction.db.insertInto('questions').values({ id, category }).execute();
+        await writeQuestionKeywords(transaction, id, text.title);
+      }
       return getQuestion(transaction.db, call.viewer.id, id);
     }),
   );
@@ -51,6 +55,7 @@ export function registerQuestionRoutes(context: RouteContext): void {
     await throttles.edits.consumePoint(viewer.id);
     return runTransaction(context, async (transaction) => {
       await editOwnPost(transaction, { id, kind: 'question', viewerId: viewer.id }, text);
+      if (text.title) await writeQuestionKeywords(transaction, id, text.title);
       if (category)
         await transaction.db
           .updateTable('questions')
