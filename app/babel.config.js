@@ -26,4 +26,6 @@ module.exports = {
   presets: [['babel-preset-expo', { 'react-compiler': false }]],
   plugins: ['@lingui/babel-plugin-lingui-macro'],
   overrides: [{ test: isProjectFile, plugins: [initializeClassFields] }],
+  // Metro implements `import()`, but Jest's CommonJS runtime does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
