@@ -11,6 +11,10 @@ const PROFILES = {
   yuki: { nickname: 'ゆき（見本）', mbti: 'INTJ' },
   taku: { nickname: 'たく（見本）', mbti: 'ENTP' },
   nagi: { nickname: 'なぎ（見本）', mbti: 'ISFJ' },
+  aoi: { nickname: 'あおい（見本）', mbti: 'ESTJ' },
+  shun: { nickname: 'しゅん（見本）', mbti: 'ENFP' },
+  riko: { nickname: 'りこ（見本）', mbti: 'INFP' },
+  daichi: { nickname: 'だいち（見本）', mbti: 'ISFP' },
 } satisfies Record<string, ProfileInput>;
 
 export type MemberName = keyof typeof PROFILES;

@@ -1,6 +1,7 @@
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import type { ReactionKind } from '@atobanashi/contract/features/experiences';
 import type { Community, SampleStep } from './community';
+import { EARLIER_STORIES } from './earlier-stories';
 import { STORIES, type Story } from './stories';
 
 const GOOD_DATE_REACTIONS: ReactionKind[] = [
@@ -39,7 +40,9 @@ async function postStory(
   }
 }
 
-export const experienceSteps: SampleStep[] = STORIES.map((story, index) => ({
-  hoursAgo: story.hoursAgo,
-  run: (community) => postStory(community, story, 7 - (index % 5)),
-}));
+export const experienceSteps: SampleStep[] = [...STORIES, ...EARLIER_STORIES].map(
+  (story, index) => ({
+    hoursAgo: story.hoursAgo,
+    run: (community) => postStory(community, story, 7 - (index % 5)),
+  }),
+);
