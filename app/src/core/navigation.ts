@@ -24,6 +24,8 @@ export type RootParamList = {
   NewQuestion: undefined;
   EditQuestion: { id: string };
   TalkDeck: { deckId: string };
+  CompareApps: undefined;
+  DateSafety: undefined;
   EditProfile: undefined;
   Settings: undefined;
   Rules: undefined;

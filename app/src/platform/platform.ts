@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
+import type { DeviceLock } from './device-lock';
 
 export type Unsubscribe = () => void;
 
@@ -38,6 +39,10 @@ export interface Platform {
    * any other scheme, and if the device has no such app.
    */
   openLink(url: string): Promise<void>;
+  /** Rejects if the clipboard refuses the write. */
+  copyText(text: string): Promise<void>;
+  /** Null in a browser, which can neither authenticate the device's owner nor hide a tab's preview. */
+  deviceLock: DeviceLock | null;
   /** Gives a light haptic tick where the device has one. */
   playSelectionFeedback(): void;
   /** Tells assistive technology and font selection which language the app shows. */

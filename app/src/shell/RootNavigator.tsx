@@ -10,11 +10,13 @@ import {
   NewExperienceScreen,
 } from '../features/experiences/ExperienceEditorScreens';
 import { ExperienceScreen } from '../features/experiences/ExperienceScreen';
+import { CompareAppsScreen } from '../features/insights/CompareAppsScreen';
 import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
 import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
 import { QuestionScreen } from '../features/questions/QuestionScreen';
 import { DeckScreen } from '../features/talk/DeckScreen';
+import { DateSafetyScreen } from '../features/safety/DateSafetyScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -51,6 +53,8 @@ export function RootNavigator({ status }: { status: Session['state']['status'] }
             component={DeckScreen}
             options={{ fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="CompareApps" component={CompareAppsScreen} />
+          <Stack.Screen name="DateSafety" component={DateSafetyScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../core/navigation';
+import { AppLockRow } from '../features/app-lock/AppLockRow';
 import { SignOutRow } from '../features/auth/SignOutRow';
 import { Column } from '../ui/Layout';
 import { MenuRow } from '../ui/MenuRow';
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <ScrollBody>
         <SettingsGroup title={t`This device`}>
           <LanguageRow />
+          <AppLockRow />
         </SettingsGroup>
         <SettingsGroup title={t`Community`}>
           <MenuRow

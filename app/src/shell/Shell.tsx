@@ -5,6 +5,8 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactNode } from 'react';
 import { AccountContext, useApp } from '../core/context';
 import { createQueryClient } from '../core/data/query-client';
+import { AppLockGuard } from '../features/app-lock/AppLockGuard';
+import { AppLockProvider } from '../features/app-lock/AppLockProvider';
 import { SheetProvider } from '../ui/sheet/SheetProvider';
 import { useColors } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
@@ -46,11 +48,15 @@ export const Shell = observer(function Shell(): ReactNode {
           linking={linking}
           documentTitle={{ formatter: () => t`Atobanashi` }}
         >
-          <ToastProvider>
-            <SheetProvider scope={session.state}>
-              <RootNavigator status={session.state.status} />
-            </SheetProvider>
-          </ToastProvider>
+          <AppLockProvider>
+            <AppLockGuard>
+              <ToastProvider>
+                <SheetProvider Guard={AppLockGuard} scope={session.state}>
+                  <RootNavigator status={session.state.status} />
+                </SheetProvider>
+              </ToastProvider>
+            </AppLockGuard>
+          </AppLockProvider>
         </NavigationContainer>
       </QueryClientProvider>
     </AccountContext>

@@ -28,6 +28,8 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         Question: 'questions/:id',
         EditQuestion: 'questions/:id/edit',
         TalkDeck: 'talk/:deckId',
+        CompareApps: 'compare',
+        DateSafety: 'safety',
         EditProfile: 'me/edit',
         Settings: 'settings',
         Rules: 'rules',

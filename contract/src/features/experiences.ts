@@ -106,6 +106,10 @@ export function toFeedFilterFields(experience: Experience): FeedFilterFields {
   };
 }
 
+export function hasMetAgain(outcome: Outcome | null): boolean {
+  return outcome === 'meetingAgain' || outcome === 'couple';
+}
+
 function matchesFeedFilter(
   fields: FeedFilterFields,
   name: keyof FeedFilters,
@@ -114,8 +118,7 @@ function matchesFeedFilter(
   if (value === undefined) return true;
   if (name === 'troubleTag')
     return fields.troubleTags.some((tag) => value === ANY_TROUBLE || value === tag);
-  if (name === 'outcome' && value === MET_AGAIN)
-    return fields.outcome === 'meetingAgain' || fields.outcome === 'couple';
+  if (name === 'outcome' && value === MET_AGAIN) return hasMetAgain(fields.outcome);
   return fields[name] === value;
 }
 

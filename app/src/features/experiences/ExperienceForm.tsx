@@ -12,6 +12,7 @@ import { PostFormScreen } from '../../ui/form/PostFormScreen';
 import { TextField } from '../../ui/form/TextField';
 import type { PostFormProps } from '../content/PostEditors';
 import { AppNameField } from './AppNameField';
+import { OutcomeField, TroubleField } from './FollowUpFields';
 import { getAgeBandOptions, getGenderOptions } from './labels';
 import { StarInput } from './Stars';
 
@@ -61,6 +62,8 @@ export function ExperienceForm(props: PostFormProps<ExperienceInput>): ReactNode
         placeholder={t`Where did you go, what did you talk about, and how did you feel on the way home?`}
         style={styles.body}
       />
+      <OutcomeField control={control} />
+      <TroubleField control={control} />
     </PostFormScreen>
   );
 }

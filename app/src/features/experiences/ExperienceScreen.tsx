@@ -10,6 +10,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { ThreadScreen } from '../replies/ThreadScreen';
 import { PostByline } from '../content/PostByline';
+import { DateSafetyLink } from '../safety/DateSafetyLink';
 import { ExperienceFacts } from './ExperienceFacts';
 import { ReactionButtons } from './ReactionButtons';
 
@@ -35,6 +36,7 @@ export const ExperienceScreen = observer(function ExperienceScreen({
             <PostByline post={experience} onDeleted={navigation.goBack} />
             <ExperienceFacts experience={experience} />
             <Text selectable>{experience.body ?? experience.excerpt}</Text>
+            {experience.troubleTags.includes('scam') && <DateSafetyLink />}
             <Row isWrapping>
               <ReactionButtons experience={experience} showsLabels />
             </Row>

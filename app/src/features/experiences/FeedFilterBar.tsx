@@ -1,34 +1,44 @@
-import { SATISFACTION_LEVELS } from '@atobanashi/contract/features/experiences';
+import type { FeedFilters } from '@atobanashi/contract/features/experiences';
 import { useLingui } from '@lingui/react/macro';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { useAccount } from '../../core/context';
-import { FilterBar, FilterChip } from '../../ui/list/FilterBar';
+import { IconButton } from '../../ui/IconButton';
+import { FilterBar } from '../../ui/list/FilterBar';
 import { FeedStore } from './feed-store';
-import { getAppOptions } from './labels';
+import { FeedFilterChip } from './FeedFilterChip';
 
-const SATISFACTION_OPTIONS = SATISFACTION_LEVELS.map((value) => ({
-  value,
-  label: `★${value}`,
-})).reverse();
+const FILTER_NAMES: (keyof FeedFilters)[] = [
+  'appName',
+  'satisfaction',
+  'partnerGender',
+  'partnerAgeBand',
+  'outcome',
+  'troubleTag',
+  'authorMbti',
+];
 
+/** The bar is wider than a phone, so the active filters come first and scroll into view. */
 export const FeedFilterBar = observer(function FeedFilterBar(): ReactNode {
-  const { t, i18n } = useLingui();
-  const { filters, setFilters } = useAccount().getStore(FeedStore);
+  const { t } = useLingui();
+  const { filters, isFiltered, setFilters } = useAccount().getStore(FeedStore);
+  const barRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    barRef.current?.scrollTo({ x: 0, animated: false });
+  }, [filters]);
+
+  const activeNames = FILTER_NAMES.filter((name) => filters[name] !== undefined);
+  const inactiveNames = FILTER_NAMES.filter((name) => filters[name] === undefined);
   return (
-    <FilterBar>
-      <FilterChip
-        label={t`App`}
-        options={getAppOptions(i18n)}
-        value={filters.appName}
-        onChange={(appName) => setFilters({ ...filters, appName })}
-      />
-      <FilterChip
-        label={t`Satisfaction`}
-        options={SATISFACTION_OPTIONS}
-        value={filters.satisfaction}
-        onChange={(satisfaction) => setFilters({ ...filters, satisfaction })}
-      />
+    <FilterBar ref={barRef}>
+      {isFiltered && (
+        <IconButton icon={FunnelX} label={t`Show all experiences`} onPress={() => setFilters({})} />
+      )}
+      {[...activeNames, ...inactiveNames].map((name) => (
+        <FeedFilterChip key={name} name={name} filters={filters} onChange={setFilters} />
+      ))}
     </FilterBar>
   );
 });

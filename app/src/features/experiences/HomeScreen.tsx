@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { CompareAppsLink } from '../insights/CompareAppsLink';
 import { ExperienceCard } from './ExperienceCard';
 import { FeedStore } from './feed-store';
 import { FeedFilterBar } from './FeedFilterBar';
@@ -62,6 +63,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
         <PagedList
           listRef={listRef}
           query={query}
+          header={<CompareAppsLink />}
           renderItem={(id) => <ExperienceCard id={id} />}
           emptyState={emptyState}
           onRefresh={() => feed.dismissArrivals(newPostIds)}

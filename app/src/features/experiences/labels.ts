@@ -1,9 +1,13 @@
 import type { Locale } from '@atobanashi/contract/core/fields';
 import {
+  OUTCOMES,
   PARTNER_AGE_BANDS,
   PARTNER_GENDERS,
+  TROUBLE_TAGS,
+  type Outcome,
   type PartnerAgeBand,
   type PartnerGender,
+  type TroubleTag,
 } from '@atobanashi/contract/features/experiences';
 import {
   localizeAppName,
@@ -19,6 +23,21 @@ const GENDER_LABELS: Record<PartnerGender, MessageDescriptor> = {
   male: msg`Man`,
   other: msg`Other`,
   noAnswer: msg`No answer`,
+};
+
+export const OUTCOME_LABELS: Record<Outcome, MessageDescriptor> = {
+  meetingAgain: msg`Meeting again`,
+  couple: msg`Now a couple`,
+  ended: msg`Ended`,
+  undecided: msg`Undecided`,
+};
+
+export const TROUBLE_LABELS: Record<TroubleTag, MessageDescriptor> = {
+  noShow: msg`No-show`,
+  unlikePhotos: msg`Unlike the photos`,
+  scam: msg`Solicitation or scam`,
+  onlySex: msg`Only after sex`,
+  attached: msg`Already attached`,
 };
 
 function formatAgeBand(i18n: I18n, ageBand: PartnerAgeBand): string {
@@ -57,4 +76,12 @@ export function getGenderOptions(i18n: I18n): ChipOption<PartnerGender>[] {
 
 export function getAgeBandOptions(i18n: I18n): ChipOption<PartnerAgeBand>[] {
   return PARTNER_AGE_BANDS.map((value) => ({ value, label: formatAgeBand(i18n, value) }));
+}
+
+export function getOutcomeOptions(i18n: I18n): ChipOption<Outcome>[] {
+  return OUTCOMES.map((value) => ({ value, label: i18n._(OUTCOME_LABELS[value]) }));
+}
+
+export function getTroubleOptions(i18n: I18n): ChipOption<TroubleTag>[] {
+  return TROUBLE_TAGS.map((value) => ({ value, label: i18n._(TROUBLE_LABELS[value]) }));
 }

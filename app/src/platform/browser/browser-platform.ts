@@ -1,3 +1,4 @@
+import { copyText } from '../common/clipboard';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
 import { openLink } from '../common/open-link';
@@ -20,6 +21,8 @@ export const browserPlatform: Platform = {
   createUuid,
   pickSquareImage,
   openLink,
+  copyText,
+  deviceLock: null,
   RefreshControl,
   playSelectionFeedback() {
     // Browsers have no selection haptic.

@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
 import { RefreshControl } from 'react-native';
+import { copyText } from '../common/clipboard';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
 import { openLink } from '../common/open-link';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
+import { deviceLock } from './device-lock';
 import { watchNetwork } from './network';
 import { secrets } from './secrets';
 
@@ -20,6 +22,8 @@ export const phonePlatform: Platform = {
   createUuid: randomUUID,
   pickSquareImage,
   openLink,
+  copyText,
+  deviceLock,
   RefreshControl,
   watchKeyPresses() {
     // React Native has no app-wide event for hardware keys.

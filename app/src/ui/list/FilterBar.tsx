@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip } from '../Chip';
 import { ChoiceSheet, type ChoiceProps } from '../sheet/ChoiceSheet';
@@ -9,10 +9,17 @@ import { createThemedStyles } from '../theme';
 import { SPACE } from '../tokens';
 
 /** A row of chips above a list, which scrolls sideways. */
-export function FilterBar({ children }: { children: ReactNode }): ReactNode {
+export function FilterBar({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}

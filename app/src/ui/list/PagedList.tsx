@@ -1,5 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { observer } from 'mobx-react-lite';
 import {
   useEffect,
@@ -12,10 +10,9 @@ import {
 import { FlatList, StyleSheet } from 'react-native';
 import { useApp } from '../../core/context';
 import type { PagedQuery } from '../../core/data/use-paged-query';
-import { Button } from '../Button';
 import { Divider } from '../Layout';
 import { LoadError } from '../LoadError';
-import { Notice } from '../Notice';
+import { RefetchError } from '../RefetchError';
 import { useColors } from '../theme';
 import { Skeleton } from './Skeleton';
 
@@ -47,9 +44,8 @@ export const PagedList = observer(function PagedList<Item extends ListItem>({
   onRefresh,
   onContentSizeChange,
 }: PagedListProps<Item>): ReactNode {
-  const { t } = useLingui();
   const colors = useColors();
-  const { connectivity, platform } = useApp();
+  const { platform } = useApp();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [endReachedAt, setEndReachedAt] = useState<string>();
   const { items, error, hasNextPage, isFetching } = query;
@@ -82,21 +78,7 @@ export const PagedList = observer(function PagedList<Item extends ListItem>({
 
   return (
     <>
-      {items && error && connectivity.isOnline && (
-        <Notice
-          isBanner
-          icon={CloudOff}
-          message={t`Couldn't load the latest.`}
-          action={
-            <Button
-              variant="plain"
-              label={t`Retry`}
-              isBusy={isFetching}
-              onPress={query.retryFetch}
-            />
-          }
-        />
-      )}
+      {items && error && <RefetchError isFetching={isFetching} onRetry={query.retryFetch} />}
       <FlatList
         key={query.key}
         ref={listRef}

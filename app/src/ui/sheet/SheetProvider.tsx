@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useRequiredContext } from '../../core/context';
 import { useReducedMotion } from '../use-reduced-motion';
@@ -19,11 +19,13 @@ export function useSheet(): SheetControls {
 interface SheetProviderProps {
   /** A sheet is dropped when this value changes, so that none outlives the account that opened it. */
   scope: unknown;
+  /** Wraps each sheet inside the modal, which no view outside it can cover. */
+  Guard: ComponentType<{ children: ReactNode }>;
   children: ReactNode;
 }
 
 /** Hosts every sheet in one modal, because iOS cannot present a modal while it dismisses another. */
-export function SheetProvider({ scope, children }: SheetProviderProps): ReactNode {
+export function SheetProvider({ scope, Guard, children }: SheetProviderProps): ReactNode {
   const { t } = useLingui();
   const isMotionReduced = useReducedMotion();
   const [sheet, setSheet] = useState<{ content: ReactNode; scope: unknown }>();
@@ -46,7 +48,7 @@ export function SheetProvider({ scope, children }: SheetProviderProps): ReactNod
           animationType={isMotionReduced ? 'none' : 'fade'}
           onRequestClose={controls.closeSheet}
         >
-          {sheet.content}
+          <Guard>{sheet.content}</Guard>
         </Modal>
       )}
     </SheetContext>

@@ -1,0 +1,18 @@
+import { useLingui } from '@lingui/react/macro';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import { useRootNavigation } from '../../core/navigation';
+import { FeatureLink } from '../../ui/FeatureLink';
+
+export function DateSafetyLink(): ReactNode {
+  const { t } = useLingui();
+  const navigation = useRootNavigation();
+  return (
+    <FeatureLink
+      icon={ShieldAlert}
+      title={t`Date safety`}
+      description={t`Signs of a scam, and who to call`}
+      onPress={() => navigation.navigate('DateSafety')}
+    />
+  );
+}

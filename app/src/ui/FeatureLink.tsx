@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Icon } from './Icon';
+import { Column, layoutStyles } from './Layout';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { RADIUS, SPACE } from './tokens';
+import { Touchable } from './Touchable';
+
+interface FeatureLinkProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  onPress(): void;
+}
+
+/** Introduces another screen from within a list or a form. */
+export function FeatureLink({ icon, title, description, onPress }: FeatureLinkProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={description}
+      onPress={onPress}
+      style={[layoutStyles.row, useStyles().link]}
+    >
+      <Icon icon={icon} color="accent" />
+      <Column isFlexible>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      </Column>
+      <Icon icon={ChevronRight} size={18} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  link: {
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
