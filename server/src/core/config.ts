@@ -69,7 +69,7 @@ export interface Config {
 }
 
 function validateSettings(environment: NodeJS.ProcessEnv): InferType<typeof settingsSchema> {
-  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value?.trim());
   try {
     return settingsSchema.validateSync(Object.fromEntries(nonEmptyEntries), { abortEarly: false });
   } catch (error) {

@@ -33,7 +33,12 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg
 
 /** Returns a pool that names each statement, so that PostgreSQL plans it once a connection. */
 export function createPreparingPool(databaseUrl: string, poolSize: number): PostgresPool {
-  const pool = createPool(databaseUrl, { max: poolSize, statement_timeout: STATEMENT_TIMEOUT_MS });
+  const pool = createPool(databaseUrl, {
+    max: poolSize,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // pg applies this to the wait for a free connection too, which a short stall must not exceed.
+    connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
+  });
 
   const statementNames = new Map<string, string>();
 
