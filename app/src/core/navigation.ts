@@ -7,6 +7,7 @@ import type {
 export type TabParamList = {
   Home: undefined;
   Questions: undefined;
+  Map: undefined;
   Talk: undefined;
   MyPage: undefined;
 };
@@ -26,6 +27,9 @@ export type RootParamList = {
   TalkDeck: { deckId: string };
   CompareApps: undefined;
   DateSafety: undefined;
+  NewSpot: undefined;
+  EditSpot: { id: string };
+  ManageSpots: undefined;
   EditProfile: undefined;
   Settings: undefined;
   Rules: undefined;

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { RefreshControlProps } from 'react-native';
+import type { LocationService } from './location';
+import type { MapViewProps } from './map';
 import type { DeviceLock } from './device-lock';
 
 export type Unsubscribe = () => void;
@@ -17,6 +19,8 @@ export interface PickedImage {
   uri: string;
   jpegBytes: ArrayBuffer;
 }
+
+export type ShareMethod = 'shareSheet' | 'clipboard';
 
 /** What the app needs from the device. The phone and the browser each implement it. */
 export interface Platform {
@@ -47,5 +51,9 @@ export interface Platform {
   playSelectionFeedback(): void;
   /** Tells assistive technology and font selection which language the app shows. */
   setContentLanguage(locale: string): void;
+  /** Opens the system share sheet, or copies `text` in a browser that has none. */
+  shareText(text: string): Promise<ShareMethod>;
+  location: LocationService;
+  MapView: ComponentType<MapViewProps>;
   RefreshControl: ComponentType<RefreshControlProps>;
 }

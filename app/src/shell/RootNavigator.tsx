@@ -15,6 +15,9 @@ import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
 import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
 import { QuestionScreen } from '../features/questions/QuestionScreen';
+import { EditSpotScreen } from '../features/spots/editor/EditSpotScreen';
+import { SpotListScreen } from '../features/spots/editor/SpotListScreen';
+import { NewSpotScreen } from '../features/spots/form/NewSpotScreen';
 import { DeckScreen } from '../features/talk/DeckScreen';
 import { DateSafetyScreen } from '../features/safety/DateSafetyScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -55,6 +58,9 @@ export function RootNavigator({ status }: { status: Session['state']['status'] }
           />
           <Stack.Screen name="CompareApps" component={CompareAppsScreen} />
           <Stack.Screen name="DateSafety" component={DateSafetyScreen} />
+          <Stack.Screen name="NewSpot" component={NewSpotScreen} />
+          <Stack.Screen name="ManageSpots" component={SpotListScreen} />
+          <Stack.Screen name="EditSpot" component={EditSpotScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />

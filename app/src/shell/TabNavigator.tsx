@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -14,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
 import { HomeScreen } from '../features/experiences/HomeScreen';
 import { QuestionsScreen } from '../features/questions/QuestionsScreen';
+import { MapScreen } from '../features/spots/MapScreen';
 import { TalkScreen } from '../features/talk/TalkScreen';
 import { useTalkLibrary } from '../features/talk/use-talk-library';
 import { Icon } from '../ui/Icon';
@@ -57,6 +59,7 @@ export function TabNavigator(): ReactNode {
         component={QuestionsScreen}
         options={getTabOptions(t`Questions`, MessageCircleQuestionMark)}
       />
+      <Tab.Screen name="Map" component={MapScreen} options={getTabOptions(t`Map`, MapPin)} />
       <Tab.Screen
         name="Talk"
         component={TalkScreen}

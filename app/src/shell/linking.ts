@@ -17,6 +17,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
           screens: {
             Home: 'home',
             Questions: 'questions',
+            Map: 'map',
             Talk: 'talk',
             MyPage: 'me',
           },
@@ -30,6 +31,9 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         TalkDeck: 'talk/:deckId',
         CompareApps: 'compare',
         DateSafety: 'safety',
+        NewSpot: 'spots/new',
+        ManageSpots: 'moderation/spots',
+        EditSpot: 'moderation/spots/:id',
         EditProfile: 'me/edit',
         Settings: 'settings',
         Rules: 'rules',

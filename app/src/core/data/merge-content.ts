@@ -1,9 +1,12 @@
 import type { Post } from '@atobanashi/contract/core/content';
 import type { ReactionState } from '@atobanashi/contract/features/experiences';
+import type { SpotLikeState } from '@atobanashi/contract/features/spots';
 import type { AnyContent } from './content-types';
 
 /** The counters of a post. They change apart from its text, so each group has its own version. */
-export type Counters = Partial<Pick<Post, 'id' | 'replyVersion' | 'replyCount'> & ReactionState>;
+export type Counters = Partial<
+  Pick<Post, 'id' | 'replyVersion' | 'replyCount'> & ReactionState & SpotLikeState
+>;
 
 /** Returns `content` with each group of `counters` that is at least as new as its own. */
 export function mergeCounters(content: AnyContent, counters: Counters): AnyContent {
@@ -14,6 +17,9 @@ export function mergeCounters(content: AnyContent, counters: Counters): AnyConte
     reactionVersion = -1,
     reactionCounts,
     myReactions = current.myReactions,
+    likeVersion = -1,
+    likeCount,
+    liked,
   } = counters;
   return {
     ...content,
@@ -23,6 +29,7 @@ export function mergeCounters(content: AnyContent, counters: Counters): AnyConte
       reactionCounts,
       myReactions,
     }),
+    ...(likeVersion >= (current.likeVersion ?? 0) && { likeVersion, likeCount, liked }),
   } as AnyContent;
 }
 

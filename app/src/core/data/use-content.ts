@@ -29,6 +29,8 @@ export interface PostQuery<Post> {
 }
 
 function getVersionWithoutBody(content: AnyContent | undefined): number | undefined {
+  // A list delivers a spot in full.
+  if (content?.kind === 'spot') return undefined;
   return content?.body === undefined ? content?.version : undefined;
 }
 

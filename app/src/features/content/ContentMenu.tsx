@@ -21,6 +21,8 @@ interface ContentMenuProps {
   content: AnyContent;
   /** Calls the kind's delete endpoint. */
   sendDelete(): Promise<unknown>;
+  /** Replaces the confirmation's default account of what deleting does. */
+  deleteMessage?: string;
   onDeleted?(): void;
   /** Omitted for a kind that cannot be edited. */
   onEdit?(): void;
@@ -42,7 +44,13 @@ export const ContentMenu = observer(function ContentMenu(props: ContentMenuProps
   );
 });
 
-function AuthorMenuSheet({ content, sendDelete, onDeleted, onEdit }: ContentMenuProps): ReactNode {
+function AuthorMenuSheet({
+  content,
+  sendDelete,
+  deleteMessage,
+  onDeleted,
+  onEdit,
+}: ContentMenuProps): ReactNode {
   const { t } = useLingui();
   const { entities } = useAccount();
   const { openSheet, closeSheet } = useSheet();
@@ -60,7 +68,8 @@ function AuthorMenuSheet({ content, sendDelete, onDeleted, onEdit }: ContentMenu
       if (!hasErrorCode(error, 'not_found')) throw error;
     });
     onDeleted?.();
-    entities.removeContent(content.id, Infinity);
+    // A spot with other members' comments returns as a newer version without an author.
+    entities.removeContent(content.id, content.kind === 'spot' ? content.version : Infinity);
     showToast(t`Deleted`);
   }
 
@@ -68,7 +77,7 @@ function AuthorMenuSheet({ content, sendDelete, onDeleted, onEdit }: ContentMenu
     openSheet(
       <ConfirmSheet
         title={t`Delete this?`}
-        message={t`The text is erased for everyone. This can't be undone.`}
+        message={deleteMessage ?? t`The text is erased for everyone. This can't be undone.`}
         confirmLabel={t`Delete`}
         onConfirm={deleteContent}
       />,

@@ -4,16 +4,10 @@ import {
   replyFormSchema,
   type Reply,
 } from '@atobanashi/contract/features/replies';
-import { useLingui } from '@lingui/react/macro';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAccount } from '../../core/context';
 import { useDraftForm } from '../../core/forms/use-draft-form';
-import { SaveError } from '../../ui/form/SaveError';
-import { TextField } from '../../ui/form/TextField';
-import { IconButton } from '../../ui/IconButton';
+import { Composer } from '../../ui/form/Composer';
 import { refetchThread } from './refetch-thread';
 
 interface ReplyComposerProps {
@@ -22,15 +16,9 @@ interface ReplyComposerProps {
   onSent(reply: Reply): void;
 }
 
-/** Only the button sends. Enter makes a new line, so confirming a kana conversion never posts. */
-export const ReplyComposer = observer(function ReplyComposer({
-  parentId,
-  label,
-  onSent,
-}: ReplyComposerProps): ReactNode {
-  const { t } = useLingui();
+export function ReplyComposer({ parentId, label, onSent }: ReplyComposerProps): ReactNode {
   const account = useAccount();
-  const { form, submitForm, isSaving, saveError } = useDraftForm({
+  const draftForm = useDraftForm({
     draftKey: `reply.${parentId}`,
     schema: replyFormSchema,
     defaultValues: { body: '' },
@@ -46,29 +34,5 @@ export const ReplyComposer = observer(function ReplyComposer({
     },
     onSent,
   });
-  return (
-    <>
-      <SaveError error={saveError} />
-      <TextField
-        control={form.control}
-        name="body"
-        label={label}
-        placeholder={label}
-        limit={REPLY_BODY_LIMIT}
-        readOnly={isSaving}
-        style={styles.input}
-        sendButton={
-          <IconButton
-            icon={ArrowUp}
-            label={t`Send`}
-            variant="filled"
-            isDisabled={isSaving || !account.canWrite}
-            onPress={submitForm}
-          />
-        }
-      />
-    </>
-  );
-});
-
-const styles = StyleSheet.create({ input: { maxHeight: 126 } });
+  return <Composer draftForm={draftForm} label={label} limit={REPLY_BODY_LIMIT} />;
+}

@@ -5,8 +5,11 @@ import { openLink } from '../common/open-link';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
 import { watchKeyPresses } from './keyboard';
+import { location } from './location';
+import { MapView } from './MapView';
 import { watchNetwork } from './network';
 import { RefreshControl } from './RefreshControl';
+import { shareText } from './share-text';
 import { browserStorage } from './storage';
 import { createUuid } from './uuid';
 
@@ -23,6 +26,9 @@ export const browserPlatform: Platform = {
   openLink,
   copyText,
   deviceLock: null,
+  shareText,
+  location,
+  MapView,
   RefreshControl,
   playSelectionFeedback() {
     // Browsers have no selection haptic.

@@ -9,8 +9,11 @@ import { openLink } from '../common/open-link';
 import { pickSquareImage } from '../common/square-image';
 import type { Platform } from '../platform';
 import { deviceLock } from './device-lock';
+import { location } from './location';
+import { MapView } from './MapView';
 import { watchNetwork } from './network';
 import { secrets } from './secrets';
+import { shareText } from './share-text';
 
 export const phonePlatform: Platform = {
   // AsyncStorage excludes itself from iCloud backups, and `app.config.ts` disables Android's.
@@ -24,6 +27,9 @@ export const phonePlatform: Platform = {
   openLink,
   copyText,
   deviceLock,
+  shareText,
+  location,
+  MapView,
   RefreshControl,
   watchKeyPresses() {
     // React Native has no app-wide event for hardware keys.

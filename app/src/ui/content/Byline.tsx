@@ -13,10 +13,12 @@ import { formatRelativeTime } from './relative-time';
 interface BylineProps {
   content: Content & { edited?: boolean };
   menu: ReactNode;
+  /** Replaces "Deleted user" for content that can lose its author in another way. */
+  anonymousName?: string;
 }
 
 /** Who wrote a piece of content and when, and whether moderation has hidden it. */
-export function Byline({ content, menu }: BylineProps): ReactNode {
+export function Byline({ content, menu, anonymousName }: BylineProps): ReactNode {
   const { t, i18n } = useLingui();
   const { author } = content;
   const details = [
@@ -30,7 +32,7 @@ export function Byline({ content, menu }: BylineProps): ReactNode {
         <Avatar author={author} />
         <Column isFlexible>
           <Text variant="label" color={author ? 'text' : 'textMuted'} numberOfLines={1}>
-            {author?.nickname ?? t`Deleted user`}
+            {author?.nickname ?? anonymousName ?? t`Deleted user`}
           </Text>
           <Text variant="caption" color="textMuted">
             {details.filter(Boolean).join(' · ')}

@@ -22,3 +22,18 @@ NativeModules.RNCSafeAreaContext.getConstants = () => ({
     insets: { top: 47, right: 0, bottom: 34, left: 0 },
   },
 });
+for (const name of [
+  'Camera',
+  'GeoJSONSource',
+  'Images',
+  'Location',
+  'MapView',
+  'Network',
+  'Offline',
+  'StaticMap',
+  'TransformRequest',
+  'VectorSource',
+]) {
+  NativeModules[`MLRN${name}Module`] = {};
+}
+NativeModules.MLRNLogModule = { onLog: () => ({ remove() {} }) };

@@ -1,0 +1,12 @@
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactNode } from 'react';
+import type { MapViewProps } from '../map';
+
+/** Loads maplibre-gl on first use. `React.lazy` would cache a failed download and defeat a retry. */
+export function MapView(props: MapViewProps): ReactNode {
+  const [mapModule, setMapModule] = useState<{ WebGlMap: ComponentType<MapViewProps> }>();
+  const reportFailure = useEffectEvent(props.onFailure);
+  useEffect(() => {
+    import('./WebGlMap').then(setMapModule, () => reportFailure());
+  }, []);
+  return mapModule && <mapModule.WebGlMap {...props} />;
+}

@@ -1,0 +1,2 @@
+/** Metro extracts an imported stylesheet into the page. */
+declare module '*.css';
