@@ -66,6 +66,10 @@ export class Account {
     return this.options.connectivity.isOnline && this.user.status === 'active';
   }
 
+  get isModerator(): boolean {
+    return this.user.role === 'moderator' && this.user.status === 'active';
+  }
+
   async open(): Promise<void> {
     const { connectivity, storedData } = this.options;
     await Promise.all([this.storage.restoreItems(), restoreSnapshot(this, storedData.snapshot)]);
@@ -73,6 +77,9 @@ export class Account {
     this.subscriptions = [
       startSavingSnapshots(this, storedData.snapshot, connectivity),
       this.live.addEventListener((event) => applyContentEvent(this, event)),
+      this.live.addEventListener((event) => {
+        if (event.type === 'userChanged') void this.refetchUser();
+      }),
       this.live.start(),
       // The socket triggers a refetch too, but some networks block WebSockets.
       reaction(

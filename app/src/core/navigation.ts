@@ -1,3 +1,4 @@
+import type { TargetKey } from '@atobanashi/contract/features/reports';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -33,6 +34,9 @@ export type RootParamList = {
   EditProfile: undefined;
   Settings: undefined;
   Rules: undefined;
+  BlockedUsers: undefined;
+  Moderation: undefined;
+  Review: TargetKey;
 };
 
 export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

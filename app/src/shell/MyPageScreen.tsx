@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { useRootNavigation } from '../core/navigation';
 import { LikedExperienceList, MyExperienceList } from '../features/experiences/MyExperienceLists';
+import { ModerationLink } from '../features/moderation/ModerationLink';
 import { ProfileSummary } from '../features/profiles/ProfileSummary';
 import { MyQuestionList } from '../features/questions/MyQuestionList';
 import { MyReplyList } from '../features/replies/MyReplyList';
@@ -34,6 +35,7 @@ export function MyPageScreen(): ReactNode {
       }
     >
       <ProfileSummary />
+      <ModerationLink />
       <SegmentTabs
         options={SECTIONS.map((value) => ({ value, label: t(value.label) }))}
         value={section}

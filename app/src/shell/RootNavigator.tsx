@@ -5,6 +5,7 @@ import type { Session } from '../core/session';
 import { CodeScreen } from '../features/auth/CodeScreen';
 import { RulesScreen } from '../features/auth/RulesScreen';
 import { WelcomeScreen } from '../features/auth/WelcomeScreen';
+import { BlockedUsersScreen } from '../features/blocks/BlockedUsersScreen';
 import {
   EditExperienceScreen,
   NewExperienceScreen,
@@ -20,12 +21,25 @@ import { SpotListScreen } from '../features/spots/editor/SpotListScreen';
 import { NewSpotScreen } from '../features/spots/form/NewSpotScreen';
 import { DeckScreen } from '../features/talk/DeckScreen';
 import { DateSafetyScreen } from '../features/safety/DateSafetyScreen';
+import { createLazyScreen } from '../ui/create-lazy-screen';
 import { SettingsScreen } from './SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
-export function RootNavigator({ status }: { status: Session['state']['status'] }): ReactNode {
+const ModerationScreen = createLazyScreen(
+  async () => (await import('../features/moderation/screens')).ModerationScreen,
+);
+const ReviewScreen = createLazyScreen(
+  async () => (await import('../features/moderation/screens')).ReviewScreen,
+);
+
+interface RootNavigatorProps {
+  status: Session['state']['status'];
+  isModerator: boolean;
+}
+
+export function RootNavigator({ status, isModerator }: RootNavigatorProps): ReactNode {
   return (
     // "lastUnhandled" opens the link that a guest followed once they have signed in.
     <Stack.Navigator
@@ -64,6 +78,13 @@ export function RootNavigator({ status }: { status: Session['state']['status'] }
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        </>
+      )}
+      {isModerator && (
+        <>
+          <Stack.Screen name="Moderation" component={ModerationScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
         </>
       )}
     </Stack.Navigator>

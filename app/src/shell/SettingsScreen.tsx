@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import Ban from 'lucide-react-native/icons/ban';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../core/navigation';
@@ -25,6 +26,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             label={t`Community rules`}
             hasChevron
             onPress={() => navigation.navigate('Rules')}
+          />
+          <MenuRow
+            icon={Ban}
+            label={t`Blocked users`}
+            hasChevron
+            onPress={() => navigation.navigate('BlockedUsers')}
           />
         </SettingsGroup>
         <SettingsGroup title={t`Account`}>

@@ -52,7 +52,10 @@ export const Shell = observer(function Shell(): ReactNode {
             <AppLockGuard>
               <ToastProvider>
                 <SheetProvider Guard={AppLockGuard} scope={session.state}>
-                  <RootNavigator status={session.state.status} />
+                  <RootNavigator
+                    status={session.state.status}
+                    isModerator={session.account?.isModerator ?? false}
+                  />
                 </SheetProvider>
               </ToastProvider>
             </AppLockGuard>

@@ -9,11 +9,13 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
 import { HomeScreen } from '../features/experiences/HomeScreen';
+import { useQueueBadge } from '../features/moderation/use-queue-badge';
 import { QuestionsScreen } from '../features/questions/QuestionsScreen';
 import { MapScreen } from '../features/spots/MapScreen';
 import { TalkScreen } from '../features/talk/TalkScreen';
@@ -36,10 +38,11 @@ function getTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOpti
   };
 }
 
-export function TabNavigator(): ReactNode {
+export const TabNavigator = observer(function TabNavigator(): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const queueBadge = useQueueBadge();
   // Loaded here, so that Talk works offline even if its tab was never opened.
   useTalkLibrary();
   return (
@@ -68,11 +71,11 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="MyPage"
         component={MyPageScreen}
-        options={getTabOptions(t`My page`, UserRound)}
+        options={{ ...getTabOptions(t`My page`, UserRound), tabBarBadge: queueBadge }}
       />
     </Tab.Navigator>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', elevation: 0 },

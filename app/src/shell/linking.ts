@@ -37,6 +37,9 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         EditProfile: 'me/edit',
         Settings: 'settings',
         Rules: 'rules',
+        BlockedUsers: 'settings/blocked',
+        Moderation: 'moderation',
+        Review: 'moderation/review/:targetType/:targetId',
       },
     },
   };

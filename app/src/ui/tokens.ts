@@ -65,6 +65,7 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32, 
 export const RADIUS = { tag: 6, control: 12, sheet: 20, full: 999 } as const;
 export const TOUCH_TARGET_SIZE = 44;
 export const COLUMN_WIDTH = 640;
+export const WIDE_COLUMN_WIDTH = 960;
 export const ANIMATION_MS = 200;
 export const CARD_SHADOW = '0 3px 10px rgba(60, 30, 20, 0.08)';
 export const RAISED_SHADOW = '0 4px 14px rgba(60, 30, 20, 0.22)';

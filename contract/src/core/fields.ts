@@ -1,4 +1,4 @@
-import { string, type StringSchema } from 'yup';
+import { string, type AnyObjectSchema, type StringSchema } from 'yup';
 import type { FieldErrorCode } from './errors';
 import { findPersonalInfo } from './personal-info';
 import { countCharacters, trimText } from './text';
@@ -51,7 +51,14 @@ function defineText(
 
 /** Text that other members see, so the personal-info filter applies. */
 export function definePublicText(limit: TextLimit): StringSchema {
-  return defineText(limit, findPublicTextError);
+  return defineText(limit, findPublicTextError).meta({ isPublicText: true });
+}
+
+/** Returns the names of the fields of `schema` that were made by `definePublicText`. */
+export function listPublicTextFields(schema: AnyObjectSchema): string[] {
+  return Object.entries(schema.describe().fields)
+    .filter(([, field]) => 'meta' in field && field.meta?.isPublicText)
+    .map(([name]) => name);
 }
 
 /** Text that is exempt from the personal-info filter. */

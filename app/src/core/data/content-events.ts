@@ -26,10 +26,21 @@ export function refetchPost(source: DataSource, id: string): void {
   if (kind && isPostKind(kind)) loadPost(source, kind, id).catch(() => undefined);
 }
 
+/** A block applies to every list, so all of them are refetched. */
+export function applyBlockChange(
+  { entities, queryClient }: DataSource,
+  { userId, isBlocked }: { userId: string; isBlocked: boolean },
+): void {
+  if (isBlocked) entities.removeContentByAuthor(userId);
+  void queryClient.invalidateQueries();
+}
+
 export function applyContentEvent(account: DataSource & { user: User }, event: LiveEvent): void {
   const { entities, user } = account;
   if (event.type === 'reactionsChanged' || event.type === 'repliesChanged') {
     entities.putCounters(event.id, event);
+  } else if (event.type === 'blockChanged') {
+    applyBlockChange(account, event);
   } else if (event.type === 'contentChanged' || event.type === 'contentRemoved') {
     const content = entities.getAnyContent(event.id);
     if (!content || content.version >= event.version) return;

@@ -83,6 +83,12 @@ export class EntityStore {
     this.revision += 1;
   }
 
+  removeContentByAuthor(authorId: string): void {
+    for (const content of [...this.contentById.values()]) {
+      if (content.author?.id === authorId) this.removeContent(content.id);
+    }
+  }
+
   private setContent(content: AnyContent): void {
     // An unchanged record keeps its identity, so that a refetch re-renders no card.
     if (compareStructural(content, this.contentById.get(content.id))) return;

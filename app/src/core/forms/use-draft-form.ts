@@ -1,8 +1,10 @@
 import { hasErrorCode } from '@atobanashi/contract/core/errors';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
+import type { AnyObjectSchema } from 'yup';
 import { useAccount, useApp } from '../context';
 import { useSaveForm, type SaveForm, type SaveFormOptions } from './use-save-form';
+import { UnconfirmedTextError, useThinkTwice } from './use-think-twice';
 
 interface Draft<Values> {
   values: Partial<Values>;
@@ -36,6 +38,8 @@ export function useDraftForm<Values extends FieldValues, Result>(
   const [restoredDraft] = useState(() => storage.getItem(storageKey) as Draft<Values> | undefined);
   const [hasDraft, setHasDraft] = useState(restoredDraft !== undefined);
   const isMounted = useRef(false);
+  const thinkTwice = useThinkTwice(options.schema as AnyObjectSchema, options.defaultValues);
+  const { findings, closePrompt } = thinkTwice;
 
   const storeDraft = useCallback(
     (values: Partial<Values>, newKey?: string): Draft<Values> => {
@@ -62,9 +66,11 @@ export function useDraftForm<Values extends FieldValues, Result>(
     form.reset(options.defaultValues);
     storage.setItem(storageKey, undefined);
     setHasDraft(false);
+    thinkTwice.resetConfirmations();
   }
 
   async function sendDraft(values: Values): Promise<void> {
+    if (thinkTwice.promptIfNeeded(values)) return;
     try {
       const result = await options.sendValues(values, storeDraft(form.getValues()).idempotencyKey);
       discardDraft();
@@ -76,18 +82,37 @@ export function useDraftForm<Values extends FieldValues, Result>(
     }
   }
 
+  function sendAnyway(): void {
+    thinkTwice.confirmFindings();
+    void saveForm.submitForm();
+  }
+
+  function editText(): void {
+    closePrompt();
+    form.setFocus(findings[0]?.fieldName as Path<Values>);
+  }
+
   useEffect(() => {
     isMounted.current = true;
     const unsubscribe = form.subscribe({
       formState: { values: true },
-      // A reset has no field name, and must not store a draft again.
-      callback: ({ name, values }) => void (name && storeDraft({ ...values })),
+      callback({ name, values }) {
+        // A reset has no field name, and must not store a draft again.
+        if (!name) return;
+        storeDraft({ ...values });
+        closePrompt();
+      },
     });
     return () => {
       isMounted.current = false;
       unsubscribe();
     };
-  }, [form, storeDraft]);
+  }, [form, storeDraft, closePrompt]);
 
-  return { ...saveForm, hasDraft, discardDraft };
+  const concerns = [...new Set(findings.map((finding) => finding.concern))];
+  const saveError =
+    concerns.length > 0
+      ? new UnconfirmedTextError(concerns, sendAnyway, editText)
+      : saveForm.saveError;
+  return { ...saveForm, saveError, hasDraft, discardDraft };
 }

@@ -16,6 +16,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheet } from '../../ui/sheet/SheetProvider';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
+import { ReaderMenuSheet } from './ReaderMenuSheet';
 
 interface ContentMenuProps {
   content: AnyContent;
@@ -33,13 +34,17 @@ export const ContentMenu = observer(function ContentMenu(props: ContentMenuProps
   const { t } = useLingui();
   const { user } = useAccount();
   const { openSheet } = useSheet();
-  if (props.content.author?.id !== user.id) return null;
+  const isOwn = props.content.author?.id === user.id;
   return (
     <IconButton
       icon={Ellipsis}
       label={t`Menu`}
       variant="muted"
-      onPress={() => openSheet(<AuthorMenuSheet {...props} />)}
+      onPress={() =>
+        openSheet(
+          isOwn ? <AuthorMenuSheet {...props} /> : <ReaderMenuSheet content={props.content} />,
+        )
+      }
     />
   );
 });

@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../Avatar';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
+import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { SPACE, TOUCH_TARGET_SIZE } from '../tokens';
+import { REASON_LABELS } from './reason-labels';
 import { formatRelativeTime } from './relative-time';
 
 interface BylineProps {
@@ -41,7 +43,16 @@ export function Byline({ content, menu, anonymousName }: BylineProps): ReactNode
         {menu}
       </Row>
       {content.status === 'hidden' && (
-        <Notice isError icon={EyeOff} message={t`Hidden by moderation`} />
+        <Notice
+          isError
+          icon={EyeOff}
+          message={t`Hidden by moderation`}
+          action={
+            content.hiddenReason && (
+              <Tag tone="danger" label={t(REASON_LABELS[content.hiddenReason])} />
+            )
+          }
+        />
       )}
     </Column>
   );

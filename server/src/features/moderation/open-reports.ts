@@ -5,6 +5,17 @@ import { notifyQueueChanged } from '../../core/moderation/review-queue';
 
 export const AUTO_HIDE_REPORT_COUNT = 3;
 
+const COUNTED_REPORT_COUNT = sql<number>`(
+  count(*) FILTER (WHERE reports.status = 'open' AND users.status = 'active')
+)::integer`;
+
+// Upheld reports are the fallback, so that a suspension after a hide names the same rule.
+const MOST_REPORTED_REASON = sql<ReportReason>`coalesce(
+  mode() WITHIN GROUP (ORDER BY reason) FILTER (WHERE reports.status = 'open'),
+  mode() WITHIN GROUP (ORDER BY reason) FILTER (WHERE reports.status = 'actioned'),
+  'other'
+)`;
+
 interface OpenReportSummary {
   /** The open reports of active members, which alone count toward an automatic hide. */
   countedReportCount: number;
@@ -16,22 +27,18 @@ export function summarizeOpenReports(
   { db }: Transaction,
   targetId: string,
 ): Promise<OpenReportSummary> {
+  const isAutoHidden = sql<boolean>`EXISTS (
+    SELECT FROM review_queue WHERE target_id = ${targetId} AND is_auto_hidden
+  )`;
   return db
     .selectFrom('reports')
     .leftJoin('users', 'users.id', 'reports.reporter_id')
     .select([
-      sql<number>`(count(*) FILTER (WHERE users.status = 'active'))::integer`.as(
-        'countedReportCount',
-      ),
-      sql<ReportReason>`coalesce(mode() WITHIN GROUP (ORDER BY reason), 'other')`.as(
-        'mostReportedReason',
-      ),
-      sql<boolean>`EXISTS (SELECT FROM review_queue WHERE target_id = ${targetId} AND is_auto_hidden)`.as(
-        'isAutoHidden',
-      ),
+      COUNTED_REPORT_COUNT.as('countedReportCount'),
+      MOST_REPORTED_REASON.as('mostReportedReason'),
+      isAutoHidden.as('isAutoHidden'),
     ])
     .where('reports.target_id', '=', targetId)
-    .where('reports.status', '=', 'open')
     .executeTakeFirstOrThrow();
 }
 

@@ -1,0 +1,25 @@
+import { useLingui } from '@lingui/react/macro';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { useRootNavigation } from '../../core/navigation';
+import { Column } from '../../ui/Layout';
+import { MenuRow } from '../../ui/MenuRow';
+import { ScrollBody } from '../../ui/Screen';
+
+/** One row for each editor, and one for the rules that moderators apply. */
+export function EditorLinks(): ReactNode {
+  const { t } = useLingui();
+  const navigation = useRootNavigation();
+  return (
+    <ScrollBody>
+      <Column>
+        <MenuRow
+          icon={ScrollText}
+          label={t`Community rules`}
+          hasChevron
+          onPress={() => navigation.navigate('Rules')}
+        />
+      </Column>
+    </ScrollBody>
+  );
+}

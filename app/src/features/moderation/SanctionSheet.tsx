@@ -1,0 +1,74 @@
+import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
+import type { ModerationTarget } from '@atobanashi/contract/features/moderation';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { ChipGroup } from '../../ui/Chip';
+import { getReasonOptions } from '../../ui/content/reason-labels';
+import { Checkbox } from '../../ui/form/Checkbox';
+import { Field } from '../../ui/form/Field';
+import { SaveError } from '../../ui/form/SaveError';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useSheet } from '../../ui/sheet/SheetProvider';
+import { Text } from '../../ui/Text';
+import { useDecision } from './use-decision';
+
+interface SanctionSheetProps {
+  action: 'hide' | 'suspend';
+  targets: ModerationTarget[];
+  /** With reports, the rule defaults to each target's most reported one. */
+  hasReports: boolean;
+}
+
+/** Confirms a hide or a suspension, and chooses the rule that the member is told. */
+export function SanctionSheet({ action, targets, hasReports }: SanctionSheetProps): ReactNode {
+  const { t, i18n } = useLingui();
+  const { closeSheet } = useSheet();
+  const { mutate, isPending, error } = useDecision(targets);
+  const canAlsoHide =
+    action === 'suspend' && targets.some(({ content }) => content?.status === 'visible');
+  const [reason, setReason] = useState<ReportReason>();
+  const [shouldAlsoHide, setShouldAlsoHide] = useState(canAlsoHide);
+
+  const contentCount = targets.filter(({ content }) => content !== null).length;
+  const nicknames = [...new Set(targets.flatMap(({ user }) => user?.nickname ?? []))];
+  const memberCount = nicknames.length;
+  const defaultOptions = hasReports ? [{ value: undefined, label: t`Most reported` }] : [];
+  const reasonLabel = t`Reason shown to them`;
+  return (
+    <Sheet
+      title={
+        action === 'hide' ? t`Hide content (${contentCount})` : t`Suspend members (${memberCount})`
+      }
+      footer={
+        <>
+          <SaveError error={error} />
+          <Button
+            variant="danger"
+            label={action === 'hide' ? t`Hide` : t`Suspend`}
+            isBusy={isPending}
+            isDisabled={!hasReports && reason === undefined}
+            onPress={() => mutate({ action, reason, shouldAlsoHide }, { onSuccess: closeSheet })}
+          />
+        </>
+      }
+    >
+      {action === 'suspend' && <Text numberOfLines={3}>{nicknames.join(' / ')}</Text>}
+      <Field label={reasonLabel} hint={t`You can undo this from the log.`}>
+        <ChipGroup<ReportReason | undefined>
+          label={reasonLabel}
+          options={[...defaultOptions, ...getReasonOptions(i18n)]}
+          value={reason}
+          onChange={setReason}
+        />
+      </Field>
+      {canAlsoHide && (
+        <Checkbox
+          label={t`Also hide this content`}
+          isChecked={shouldAlsoHide}
+          onChange={setShouldAlsoHide}
+        />
+      )}
+    </Sheet>
+  );
+}
