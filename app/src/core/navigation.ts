@@ -25,6 +25,7 @@ export type RootParamList = {
   Question: { id: string };
   NewQuestion: undefined;
   EditQuestion: { id: string };
+  Search: undefined;
   TalkDeck: { deckId: string };
   CompareApps: undefined;
   DateSafety: undefined;

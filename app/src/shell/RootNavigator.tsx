@@ -16,6 +16,7 @@ import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
 import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
 import { QuestionScreen } from '../features/questions/QuestionScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
 import { EditSpotScreen } from '../features/spots/editor/EditSpotScreen';
 import { SpotListScreen } from '../features/spots/editor/SpotListScreen';
 import { NewSpotScreen } from '../features/spots/form/NewSpotScreen';
@@ -64,6 +65,7 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
           <Stack.Screen name="Question" component={QuestionScreen} />
           <Stack.Screen name="NewQuestion" component={NewQuestionScreen} />
           <Stack.Screen name="EditQuestion" component={EditQuestionScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           {/* On iOS 26 a right swipe anywhere would go back instead of turning the card. */}
           <Stack.Screen
             name="TalkDeck"

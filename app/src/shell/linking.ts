@@ -28,6 +28,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         NewQuestion: 'questions/new',
         Question: 'questions/:id',
         EditQuestion: 'questions/:id/edit',
+        Search: 'search',
         TalkDeck: 'talk/:deckId',
         CompareApps: 'compare',
         DateSafety: 'safety',

@@ -1,4 +1,5 @@
 import type { SampleStep } from './community';
 import { experienceSteps } from './experiences';
+import { questionSteps } from './questions';
 
-export const sampleSteps: SampleStep[] = [...experienceSteps];
+export const sampleSteps: SampleStep[] = [...experienceSteps, ...questionSteps];

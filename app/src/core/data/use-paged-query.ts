@@ -22,15 +22,21 @@ export interface PagedQuery<Item> {
   refreshList(): Promise<void>;
 }
 
-interface PagedQueryOptions {
+interface PagedQueryOptions<E extends Endpoint> {
   /** False keeps the list out of the offline snapshot. */
   isPersisted?: boolean;
+  /** Called with each page's items before they are shown. */
+  onItemsLoaded?(items: ItemOf<E>[]): void;
 }
 
 function usePages<E extends Endpoint, Item>(
   endpoint: E,
   input: InputOf<E>,
-  { isPersisted = true, holdsContentIds }: PagedQueryOptions & { holdsContentIds: boolean },
+  {
+    isPersisted = true,
+    holdsContentIds,
+    onItemsLoaded,
+  }: PagedQueryOptions<E> & { holdsContentIds: boolean },
 ): PagedQuery<Item> {
   const { callApi, entities, queryClient } = useAccount();
   const queryKey = getQueryKey(endpoint, input);
@@ -44,6 +50,7 @@ function usePages<E extends Endpoint, Item>(
         ...input,
         cursor: pageParam ?? undefined,
       })) as Page<AnyContent>;
+      onItemsLoaded?.(page.items as ItemOf<E>[]);
       if (!holdsContentIds) return page;
       entities.putContents(page.items);
       return { ...page, items: page.items.map((content) => content.id) };
@@ -73,7 +80,7 @@ function usePages<E extends Endpoint, Item>(
 export function usePagedQuery<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  options?: PagedQueryOptions,
+  options?: PagedQueryOptions<E>,
 ): PagedQuery<ItemOf<E>> {
   return usePages(endpoint, input, { ...options, holdsContentIds: false });
 }
@@ -82,7 +89,7 @@ export function usePagedQuery<E extends Endpoint>(
 export function useContentIds<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  options?: PagedQueryOptions,
+  options?: PagedQueryOptions<E>,
 ): PagedQuery<string> {
   const { entities } = useAccount();
   const query = usePages<E, string>(endpoint, input, { ...options, holdsContentIds: true });

@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { SearchButton } from '../search/SearchButton';
 import { CompareAppsLink } from '../insights/CompareAppsLink';
 import { ExperienceCard } from './ExperienceCard';
 import { FeedStore } from './feed-store';
@@ -57,7 +58,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t`Atobanashi`}>
+    <Screen title={t`Atobanashi`} actions={<SearchButton />}>
       <FeedFilterBar />
       <Column isFlexible>
         <PagedList

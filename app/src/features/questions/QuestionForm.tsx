@@ -5,19 +5,28 @@ import {
 } from '@atobanashi/contract/features/questions';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { ChipField } from '../../ui/form/ChipField';
 import { PostFormScreen } from '../../ui/form/PostFormScreen';
 import { TextField } from '../../ui/form/TextField';
 import type { PostFormProps } from '../content/PostEditors';
+import { SimilarQuestions } from '../search/SimilarQuestions';
 import { getCategoryOptions } from './labels';
 
 export function QuestionForm(props: PostFormProps<QuestionInput>): ReactNode {
   const { t, i18n } = useLingui();
   const { control } = props.draftForm.form;
-  const labels = { title: t`Title`, category: t`Category`, body: t`Details (optional)` };
+  const typedTitle = useWatch({ control, name: 'title' });
+  const labels = { category: t`Category`, title: t`Title`, body: t`Details (optional)` };
   return (
     <PostFormScreen {...props} fieldLabels={labels}>
+      <ChipField
+        control={control}
+        name="category"
+        label={labels.category}
+        options={getCategoryOptions(i18n)}
+      />
       <TextField
         control={control}
         name="title"
@@ -25,12 +34,7 @@ export function QuestionForm(props: PostFormProps<QuestionInput>): ReactNode {
         limit={QUESTION_TITLE_LIMIT}
         placeholder={t`When should I ask for a second date?`}
       />
-      <ChipField
-        control={control}
-        name="category"
-        label={labels.category}
-        options={getCategoryOptions(i18n)}
-      />
+      {props.isNewPost && <SimilarQuestions typedTitle={typedTitle} />}
       <TextField
         control={control}
         name="body"

@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { FilterBar, FilterChip } from '../../ui/list/FilterBar';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { SearchButton } from '../search/SearchButton';
 import { AskButton } from './AskButton';
 import { getCategoryOptions } from './labels';
 import { QuestionCard } from './QuestionCard';
@@ -32,7 +33,7 @@ export const QuestionsScreen = observer(function QuestionsScreen(): ReactNode {
   const query = useContentIds(questionEndpoints.listQuestions, { sort, category });
 
   return (
-    <Screen title={t`Questions`}>
+    <Screen title={t`Questions`} actions={<SearchButton />}>
       <FilterBar>
         <ChipGroup<typeof sort>
           label={t`Sort order`}
