@@ -4,6 +4,7 @@ import { blockEndpoints } from './features/blocks';
 import { experienceEndpoints } from './features/experiences';
 import { insightEndpoints } from './features/insights';
 import { moderationEndpoints } from './features/moderation';
+import { newsEndpoints } from './features/news';
 import { profileEndpoints } from './features/profiles';
 import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
@@ -20,6 +21,7 @@ export const allEndpoints = {
   ...experienceEndpoints,
   ...insightEndpoints,
   ...moderationEndpoints,
+  ...newsEndpoints,
   ...profileEndpoints,
   ...questionEndpoints,
   ...replyEndpoints,

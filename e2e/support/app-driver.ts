@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { MemberClient } from '../../server/dev/api-client';
 import type { Translate } from './translate';
 
@@ -77,6 +77,11 @@ export class AppDriver {
     await this.getEntry(text)
       .getByRole('button', { name: this.translate('Menu') })
       .click();
+  }
+
+  /** Waits until the app has written `text` to the device's storage. */
+  async waitForStoredText(text: string) {
+    await expect.poll(() => this.page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
   }
 
   async setOffline(isOffline: boolean) {

@@ -50,7 +50,7 @@ CREATE INDEX ON review_queue (digest_due_at);
 CREATE TYPE log_action AS ENUM (
   'dismiss', 'hide', 'restore', 'suspend', 'unsuspend', 'resetNickname', 'resetAvatar',
   'autoHide', 'dismissReporter', 'grantModerator', 'revokeModerator',
-  'create', 'edit', 'delete', 'publish', 'reorder', 'feature', 'unfeature'
+  'create', 'edit', 'delete', 'publish', 'unpublish', 'reorder', 'feature', 'unfeature'
 );
 CREATE TYPE log_target_type AS ENUM (
   'experience', 'reply', 'question', 'spot', 'spotComment', 'user', 'news', 'talkGenre', 'talkTopic'

@@ -8,6 +8,8 @@ import { registerInsightRoutes } from './features/insights/routes';
 import { refreshAppTotalsJob } from './features/insights/totals';
 import { sendDigestJob } from './features/moderation/digest';
 import { registerModerationRoutes } from './features/moderation/routes';
+import { importNewsJob } from './features/news/jobs';
+import { registerNewsRoutes } from './features/news/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
@@ -24,6 +26,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerExperienceRoutes(context);
   registerInsightRoutes(context);
   registerModerationRoutes(context);
+  registerNewsRoutes(context);
   registerProfileRoutes(context);
   registerQuestionRoutes(context);
   registerReplyRoutes(context);
@@ -38,5 +41,6 @@ export const featureJobs: Job[] = [
   eraseReportTextsJob,
   sendDigestJob,
   refreshAppTotalsJob,
+  importNewsJob,
   purgeExpiredRowsJob,
 ];

@@ -26,6 +26,7 @@ export type RootParamList = {
   NewQuestion: undefined;
   EditQuestion: { id: string };
   Search: undefined;
+  News: undefined;
   TalkDeck: { deckId: string };
   CompareApps: undefined;
   DateSafety: undefined;
@@ -38,6 +39,12 @@ export type RootParamList = {
   BlockedUsers: undefined;
   Moderation: undefined;
   Review: TargetKey;
+  NewsEditor: undefined;
+  NewsForm: { id?: string } | undefined;
+  GenreList: undefined;
+  GenreForm: { id?: string } | undefined;
+  TopicList: { genreId: string };
+  TopicForm: { genreId: string; id?: string };
 };
 
 export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

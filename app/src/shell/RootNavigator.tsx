@@ -12,6 +12,7 @@ import {
 } from '../features/experiences/ExperienceEditorScreens';
 import { ExperienceScreen } from '../features/experiences/ExperienceScreen';
 import { CompareAppsScreen } from '../features/insights/CompareAppsScreen';
+import { NewsScreen } from '../features/news/NewsScreen';
 import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
 import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
@@ -33,6 +34,24 @@ const ModerationScreen = createLazyScreen(
 );
 const ReviewScreen = createLazyScreen(
   async () => (await import('../features/moderation/screens')).ReviewScreen,
+);
+const NewsEditorScreen = createLazyScreen(
+  async () => (await import('../features/news/editor/screens')).NewsEditorScreen,
+);
+const NewsFormScreen = createLazyScreen(
+  async () => (await import('../features/news/editor/screens')).NewsFormScreen,
+);
+const GenreListScreen = createLazyScreen(
+  async () => (await import('../features/talk/editor/screens')).GenreListScreen,
+);
+const GenreFormScreen = createLazyScreen(
+  async () => (await import('../features/talk/editor/screens')).GenreFormScreen,
+);
+const TopicListScreen = createLazyScreen(
+  async () => (await import('../features/talk/editor/screens')).TopicListScreen,
+);
+const TopicFormScreen = createLazyScreen(
+  async () => (await import('../features/talk/editor/screens')).TopicFormScreen,
 );
 
 interface RootNavigatorProps {
@@ -72,6 +91,7 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
             component={DeckScreen}
             options={{ fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="News" component={NewsScreen} />
           <Stack.Screen name="CompareApps" component={CompareAppsScreen} />
           <Stack.Screen name="DateSafety" component={DateSafetyScreen} />
           <Stack.Screen name="NewSpot" component={NewSpotScreen} />
@@ -87,6 +107,12 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
         <>
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="NewsEditor" component={NewsEditorScreen} />
+          <Stack.Screen name="NewsForm" component={NewsFormScreen} />
+          <Stack.Screen name="GenreList" component={GenreListScreen} />
+          <Stack.Screen name="GenreForm" component={GenreFormScreen} />
+          <Stack.Screen name="TopicList" component={TopicListScreen} />
+          <Stack.Screen name="TopicForm" component={TopicFormScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -52,6 +52,7 @@ export function Chip({
 export interface ChipOption<Value> {
   value: Value;
   label: string;
+  icon?: LucideIcon;
 }
 
 interface ChipGroupProps<Value> {
@@ -74,6 +75,7 @@ export function ChipGroup<Value>({
         <Chip
           key={option.label}
           label={option.label}
+          icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -41,6 +41,9 @@ export function describeTextError(
   if (code === 'too_long') return msg`Keep it to ${max} characters`;
   if (code === 'reserved') return msg`This name could be mistaken for staff. Choose another.`;
   if (code === 'already_exists') return msg`This name already exists`;
+  if (code === 'duplicate') return msg`This has already been added`;
+  if (code === 'invalid_url') return msg`Enter a full link that starts with https:// or http://`;
+  if (code === 'invalid_date') return msg`Enter today or an earlier date, as year/month/day`;
   if (code === 'personal_info') {
     const matchedWords = createExcerpt(
       findPersonalInfo(text)

@@ -26,6 +26,9 @@ export const FIELD_ERROR_CODES = [
   'personal_info',
   'reserved',
   'already_exists',
+  'duplicate',
+  'invalid_url',
+  'invalid_date',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

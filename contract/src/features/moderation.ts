@@ -31,6 +31,7 @@ export const LOG_ACTIONS = [
   'edit',
   'delete',
   'publish',
+  'unpublish',
   'reorder',
   'feature',
   'unfeature',

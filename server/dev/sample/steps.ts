@@ -1,5 +1,6 @@
 import type { SampleStep } from './community';
 import { experienceSteps } from './experiences';
 import { questionSteps } from './questions';
+import { newsSteps } from './news';
 
-export const sampleSteps: SampleStep[] = [...experienceSteps, ...questionSteps];
+export const sampleSteps: SampleStep[] = [...experienceSteps, ...newsSteps, ...questionSteps];

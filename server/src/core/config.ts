@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { parseHttpUrl } from '@atobanashi/contract/core/http-url';
 import { DEFAULT_MAP_STYLE_URL } from '@atobanashi/contract/core/map-style';
 import ipaddr from 'ipaddr.js';
 import parseAddresses from 'nodemailer/lib/addressparser';
@@ -8,9 +9,17 @@ import { number, object, string, ValidationError, type InferType } from 'yup';
 export class SetupError extends Error {}
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const DEFAULT_NEWS_KEYWORDS = 'マッチングアプリ,婚活,恋活,出会い系,ロマンス詐欺,dating app';
 
 function splitList(list: string): string[] {
   return list.split(/[\s,]+/).filter((item) => item !== '');
+}
+
+function splitPhrases(list: string): string[] {
+  return list
+    .split(/[,，、]/)
+    .map((phrase) => phrase.trim())
+    .filter((phrase) => phrase !== '');
 }
 
 function parseProxies(setting: string): string[] {
@@ -51,6 +60,12 @@ const settingsSchema = object({
   DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(1).default(10),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
   MAP_STYLE_URL: string().trim().default(DEFAULT_MAP_STYLE_URL),
+  NEWS_FEEDS: string()
+    .default('')
+    .test('urls', '${path} must be http or https URLs separated by commas or spaces', (list) =>
+      splitList(list).every((url) => URL.canParse(url) && parseHttpUrl(url) !== undefined),
+    ),
+  NEWS_KEYWORDS: string().default(DEFAULT_NEWS_KEYWORDS),
 });
 
 export interface Config {
@@ -66,6 +81,8 @@ export interface Config {
   port: number;
   logLevel: string;
   mapStyleUrl: string;
+  newsFeedUrls: string[];
+  newsKeywords: string[];
 }
 
 function validateSettings(environment: NodeJS.ProcessEnv): InferType<typeof settingsSchema> {
@@ -94,5 +111,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
     mapStyleUrl: settings.MAP_STYLE_URL,
+    newsFeedUrls: splitList(settings.NEWS_FEEDS),
+    newsKeywords: splitPhrases(settings.NEWS_KEYWORDS),
   };
 }

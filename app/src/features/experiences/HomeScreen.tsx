@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { NewsButton } from '../news/NewsButton';
 import { SearchButton } from '../search/SearchButton';
 import { CompareAppsLink } from '../insights/CompareAppsLink';
 import { ExperienceCard } from './ExperienceCard';
@@ -58,7 +59,15 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t`Atobanashi`} actions={<SearchButton />}>
+    <Screen
+      title={t`Atobanashi`}
+      actions={
+        <>
+          <SearchButton />
+          <NewsButton />
+        </>
+      }
+    >
       <FeedFilterBar />
       <Column isFlexible>
         <PagedList

@@ -1,4 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useRootNavigation } from '../../core/navigation';
@@ -13,6 +15,18 @@ export function EditorLinks(): ReactNode {
   return (
     <ScrollBody>
       <Column>
+        <MenuRow
+          icon={Newspaper}
+          label={t`Edit news`}
+          hasChevron
+          onPress={() => navigation.navigate('NewsEditor')}
+        />
+        <MenuRow
+          icon={MessagesSquare}
+          label={t`Edit topics`}
+          hasChevron
+          onPress={() => navigation.navigate('GenreList')}
+        />
         <MenuRow
           icon={ScrollText}
           label={t`Community rules`}

@@ -31,6 +31,7 @@ export const OUTCOME_LABELS: Record<LogAction, MessageDescriptor> = {
   edit: msg`Item edited`,
   delete: msg`Item deleted`,
   publish: msg`Item published`,
+  unpublish: msg`Item unpublished`,
   reorder: msg`Order changed`,
   feature: msg`Spot featured`,
   unfeature: msg`Spot no longer featured`,

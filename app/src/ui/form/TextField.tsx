@@ -56,7 +56,7 @@ export function TextField<Values extends FieldValues>({
           {...inputProps}
           ref={ref}
           value={text}
-          multiline={limit?.isMultiline}
+          multiline={inputProps.multiline ?? limit?.isMultiline}
           isInvalid={error !== undefined}
           onBlur={onBlur}
           onChangeText={(changedText) => {

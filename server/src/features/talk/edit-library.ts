@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@atobanashi/contract/core/errors';
+import type { LogAction, LogTargetType } from '@atobanashi/contract/features/moderation';
 import type { TalkLibrary } from '@atobanashi/contract/features/talk';
-import { isConstraintViolation } from '../../core/database/database';
-import { runTransaction, type Transaction } from '../../core/database/transaction';
+import { acquireLock, isConstraintViolation, type Database } from '../../core/database/database';
+import { runTransaction } from '../../core/database/transaction';
 import { createNotFoundError } from '../../core/http/errors';
+import { recordModerationAction } from '../../core/moderation/log';
 import type { Services } from '../../core/services';
 import { loadLibrary } from './queries';
 
@@ -16,22 +18,47 @@ function rethrowConstraintError(error: unknown): never {
   }
   if (isConstraintViolation(error, 'talk_topics_text_key')) {
     throw new ApiError('already_exists', 'Another topic in the genre has this text', {
-      fields: { text: 'already_exists' },
+      fields: { text: 'duplicate' },
     });
   }
   throw error;
 }
 
+interface Editor {
+  moderatorId: string;
+  targetType: LogTargetType;
+}
+
+/** What an edit did, for the moderation log. Undefined if it did nothing. */
+type EditResult = { action: LogAction; targetId: string } | undefined;
+
 /** Runs `applyEdit` on the current library under a new revision, and returns the edited library. */
 export function editLibrary(
   services: Services,
-  applyEdit: (transaction: Transaction, library: TalkLibrary) => Promise<void>,
+  editor: Editor,
+  applyEdit: (db: Database, library: TalkLibrary) => Promise<EditResult>,
 ): Promise<TalkLibrary> {
   return runTransaction(services, async (transaction) => {
     const { db } = transaction;
-    // The row lock of this update serialises concurrent edits.
-    await db.updateTable('talk_revision').set({ revision: randomUUID() }).execute();
-    await applyEdit(transaction, await loadLibrary(db));
+    await acquireLock(db, 'talkLibrary');
+    const result = await applyEdit(db, await loadLibrary(db));
+    if (result) {
+      await db.updateTable('talk_revision').set({ revision: randomUUID() }).execute();
+      await recordModerationAction(transaction, { ...editor, ...result });
+    }
     return loadLibrary(db);
   }).catch(rethrowConstraintError);
+}
+
+/** Names the change that `input` makes to `item`, a genre or a topic. */
+export function describeUpdate<Item extends { id: string }>(
+  item: Item,
+  input: Partial<Item>,
+): EditResult {
+  const changedFields = (Object.keys(input) as (keyof Item)[]).filter(
+    (name) => input[name] !== item[name],
+  );
+  if (changedFields.length === 0) return undefined;
+  const isMoveOnly = changedFields.every((name) => name === 'order');
+  return { action: isMoveOnly ? 'reorder' : 'edit', targetId: item.id };
 }

@@ -2,20 +2,21 @@ import { ApiError } from '@atobanashi/contract/core/errors';
 import { MAX_GENRE_COUNT, talkEndpoints as endpoints } from '@atobanashi/contract/features/talk';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
-import { editLibrary } from './edit-library';
+import { describeUpdate, editLibrary } from './edit-library';
 import { moveRow } from './queries';
 
 const table = 'talk_genres';
+const targetType = 'talkGenre';
 
 export function registerGenreEditorRoutes(context: RouteContext): void {
   const { addRoute } = context;
 
-  addRoute(endpoints.createTalkGenre, ({ input: { name, nameEn, icon, order } }) =>
-    editLibrary(context, async ({ db }, { genres }) => {
+  addRoute(endpoints.createTalkGenre, ({ input: { name, nameEn, icon, order }, viewer }) =>
+    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db, { genres }) => {
       const isRepeat = genres.some(
         (genre) => genre.name === name && genre.nameEn === nameEn && genre.icon === icon,
       );
-      if (isRepeat) return;
+      if (isRepeat) return undefined;
       if (genres.length >= MAX_GENRE_COUNT)
         throw new ApiError('too_large', `The library holds at most ${MAX_GENRE_COUNT} genres`);
       const { id } = await db
@@ -24,11 +25,12 @@ export function registerGenreEditorRoutes(context: RouteContext): void {
         .returning('id')
         .executeTakeFirstOrThrow();
       await moveRow(db, { table, id, siblings: genres, order });
+      return { action: 'create', targetId: id };
     }),
   );
 
-  addRoute(endpoints.updateTalkGenre, ({ input }) =>
-    editLibrary(context, async ({ db }, { genres }) => {
+  addRoute(endpoints.updateTalkGenre, ({ input, viewer }) =>
+    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db, { genres }) => {
       const genre = genres.find(({ id }) => id === input.id);
       if (!genre) throw createNotFoundError();
       const { id, name, nameEn, icon, order } = { ...genre, ...input };
@@ -38,12 +40,18 @@ export function registerGenreEditorRoutes(context: RouteContext): void {
         .where('id', '=', id)
         .execute();
       await moveRow(db, { table, id, siblings: genres, order });
+      return describeUpdate(genre, input);
     }),
   );
 
-  addRoute(endpoints.deleteTalkGenre, ({ input }) =>
-    editLibrary(context, async ({ db }) => {
-      await db.deleteFrom(table).where('id', '=', input.id).execute();
+  addRoute(endpoints.deleteTalkGenre, ({ input, viewer }) =>
+    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db) => {
+      const row = await db
+        .deleteFrom(table)
+        .where('id', '=', input.id)
+        .returning('id')
+        .executeTakeFirst();
+      return row && { action: 'delete', targetId: row.id };
     }),
   );
 }

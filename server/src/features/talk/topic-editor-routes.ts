@@ -6,19 +6,20 @@ import {
 } from '@atobanashi/contract/features/talk';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
-import { editLibrary } from './edit-library';
+import { describeUpdate, editLibrary } from './edit-library';
 import { moveRow } from './queries';
 
 const table = 'talk_topics';
+const targetType = 'talkTopic';
 
 export function registerTopicEditorRoutes(context: RouteContext): void {
   const { addRoute } = context;
 
-  addRoute(endpoints.createTalkTopic, ({ input: { genreId, text, textEn, order } }) =>
-    editLibrary(context, async ({ db }, library) => {
+  addRoute(endpoints.createTalkTopic, ({ input: { genreId, text, textEn, order }, viewer }) =>
+    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db, library) => {
       const siblings = getGenreTopics(library, genreId);
       const isRepeat = siblings.some((topic) => topic.text === text && topic.textEn === textEn);
-      if (isRepeat) return;
+      if (isRepeat) return undefined;
       if (library.topics.length >= MAX_TOPIC_COUNT)
         throw new ApiError('too_large', `The library holds at most ${MAX_TOPIC_COUNT} topics`);
       const { id } = await db
@@ -27,11 +28,12 @@ export function registerTopicEditorRoutes(context: RouteContext): void {
         .returning('id')
         .executeTakeFirstOrThrow();
       await moveRow(db, { table, id, siblings, order });
+      return { action: 'create', targetId: id };
     }),
   );
 
-  addRoute(endpoints.updateTalkTopic, ({ input }) =>
-    editLibrary(context, async ({ db }, library) => {
+  addRoute(endpoints.updateTalkTopic, ({ input, viewer }) =>
+    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db, library) => {
       const topic = library.topics.find(({ id }) => id === input.id);
       if (!topic) throw createNotFoundError();
       const { id, genreId, text, textEn } = { ...topic, ...input };
@@ -44,12 +46,18 @@ export function registerTopicEditorRoutes(context: RouteContext): void {
         const siblings = getGenreTopics(library, genreId);
         await moveRow(db, { table, id, siblings, order: input.order });
       }
+      return describeUpdate(topic, input);
     }),
   );
 
-  addRoute(endpoints.deleteTalkTopic, ({ input }) =>
-    editLibrary(context, async ({ db }) => {
-      await db.deleteFrom(table).where('id', '=', input.id).execute();
+  addRoute(endpoints.deleteTalkTopic, ({ input, viewer }) =>
+    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db) => {
+      const row = await db
+        .deleteFrom(table)
+        .where('id', '=', input.id)
+        .returning('id')
+        .executeTakeFirst();
+      return row && { action: 'delete', targetId: row.id };
     }),
   );
 }
