@@ -2,6 +2,7 @@ import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { startProductionStack } from '../../server/test/support/server-process';
 import { deleteMemberData } from '../../server/test/support/test-database';
 import { AppDriver } from './app-driver';
+import { isolateNetwork } from './network';
 import { createTranslate } from './translate';
 
 type Stack = Awaited<ReturnType<typeof startProductionStack>>;
@@ -37,6 +38,7 @@ export const test = base.extend<TestFixtures, { stack: Stack }>({
     await provide(async () => {
       const context = await browser.newContext();
       contexts.push(context);
+      await isolateNetwork(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
       return new AppDriver(await context.newPage(), server.url, translate);
     });

@@ -8,6 +8,7 @@ import { createServer } from '../src/server';
 import { readDevelopmentConfig } from './config';
 import { createDatabaseIfMissing } from './databases';
 import { printingMailer } from './mailers';
+import { createOfflineMapStyle } from './offline-map-style';
 
 await runCommand(async () => {
   // Every interface, so that a phone on the same network can connect.
@@ -22,6 +23,7 @@ await runCommand(async () => {
   });
   // Expo serves the app from another port, which is another origin.
   await server.app.register(cors, { methods: '*', exposedHeaders: 'retry-after' });
+  server.app.get('/map/style.json', { schema: { hide: true } }, createOfflineMapStyle);
   await startServer(server);
   process.send?.('listening');
 });

@@ -2,5 +2,11 @@ import type { SampleStep } from './community';
 import { experienceSteps } from './experiences';
 import { questionSteps } from './questions';
 import { newsSteps } from './news';
+import { spotSteps } from './spots';
 
-export const sampleSteps: SampleStep[] = [...experienceSteps, ...newsSteps, ...questionSteps];
+export const sampleSteps: SampleStep[] = [
+  ...experienceSteps,
+  ...spotSteps,
+  ...newsSteps,
+  ...questionSteps,
+];

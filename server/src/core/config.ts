@@ -9,6 +9,7 @@ import { number, object, string, ValidationError, type InferType } from 'yup';
 export class SetupError extends Error {}
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const ORIGIN_PATTERN = /^https?:\/\/[\w.*-]+(:\d+)?\/?$/;
 const DEFAULT_NEWS_KEYWORDS = 'マッチングアプリ,婚活,恋活,出会い系,ロマンス詐欺,dating app';
 
 function splitList(list: string): string[] {
@@ -60,6 +61,13 @@ const settingsSchema = object({
   DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(1).default(10),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
   MAP_STYLE_URL: string().trim().default(DEFAULT_MAP_STYLE_URL),
+  MAP_ORIGINS: string()
+    .default('')
+    .test(
+      'origins',
+      '${path} must be origins such as https://tiles.example, separated by commas',
+      (list) => splitList(list).every((origin) => ORIGIN_PATTERN.test(origin)),
+    ),
   NEWS_FEEDS: string()
     .default('')
     .test('urls', '${path} must be http or https URLs separated by commas or spaces', (list) =>
@@ -81,6 +89,8 @@ export interface Config {
   port: number;
   logLevel: string;
   mapStyleUrl: string;
+  /** The hosts that the style loads from, besides its own. Empty if the operator named none. */
+  mapOrigins: string[];
   newsFeedUrls: string[];
   newsKeywords: string[];
 }
@@ -111,6 +121,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     port: settings.PORT,
     logLevel: settings.LOG_LEVEL,
     mapStyleUrl: settings.MAP_STYLE_URL,
+    mapOrigins: splitList(settings.MAP_ORIGINS),
     newsFeedUrls: splitList(settings.NEWS_FEEDS),
     newsKeywords: splitPhrases(settings.NEWS_KEYWORDS),
   };

@@ -4,12 +4,13 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { WEB_BUILD_DIRECTORY } from '../../paths';
 import type { Config } from '../config';
+import { getMapSources } from './map-sources';
 
 // Files in these directories have a content hash in their names.
 const IMMUTABLE_PATH_PATTERN = /^(_expo[\\/]static|assets)[\\/]/;
 
 export async function registerSecurityHeaders(app: FastifyInstance, config: Config): Promise<void> {
-  const mapOrigins = URL.canParse(config.mapStyleUrl) ? [new URL(config.mapStyleUrl).origin] : [];
+  const mapSources = getMapSources(config);
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -21,8 +22,8 @@ export async function registerSecurityHeaders(app: FastifyInstance, config: Conf
         objectSrc: ["'none'"],
         // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:', ...mapOrigins],
-        connectSrc: ["'self'", 'blob:', 'data:', ...mapOrigins],
+        imgSrc: ["'self'", 'blob:', 'data:', ...mapSources],
+        connectSrc: ["'self'", 'blob:', 'data:', ...mapSources],
         workerSrc: ["'self'", 'blob:'],
       },
     },

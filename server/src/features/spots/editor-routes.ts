@@ -11,8 +11,11 @@ import { fetchPage } from '../../core/database/paging';
 import { runTransaction, type Transaction } from '../../core/database/transaction';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
+import { recordModerationAction } from '../../core/moderation/log';
 import { assertNoDuplicateSpot } from './duplicates';
 import { hasNameContaining, joinSpots, toSpot, toSpotColumns, type SpotQuery } from './queries';
+
+const DETAIL_FIELDS = ['name', 'category', 'lat', 'lng', 'address'] as const;
 
 /** Ignores blocks and status. A deleted spot has no row in `spots`, so the join omits it. */
 function selectAllSpots(db: Database, moderatorId: string): SpotQuery {
@@ -30,6 +33,26 @@ async function getAnySpot(db: Database, moderatorId: string, id: string): Promis
   return toSpot(row);
 }
 
+async function logCorrection(
+  transaction: Transaction,
+  moderatorId: string,
+  previous: Spot,
+  corrected: Spot,
+): Promise<void> {
+  const entry = {
+    moderatorId,
+    targetType: 'spot',
+    targetId: previous.id,
+    affectedUserId: previous.author?.id,
+  } as const;
+  if (DETAIL_FIELDS.some((field) => previous[field] !== corrected[field]))
+    await recordModerationAction(transaction, { ...entry, action: 'edit' });
+  if (previous.featured !== corrected.featured) {
+    const action = corrected.featured ? 'feature' : 'unfeature';
+    await recordModerationAction(transaction, { ...entry, action });
+  }
+}
+
 async function correctSpot(
   transaction: Transaction,
   moderatorId: string,
@@ -37,8 +60,10 @@ async function correctSpot(
 ): Promise<Spot> {
   const { db } = transaction;
   await selectContentForUpdate(transaction).where('id', '=', id).execute();
-  const spot = { ...(await getAnySpot(db, moderatorId, id)), ...changes };
+  const previous = await getAnySpot(db, moderatorId, id);
+  const spot = { ...previous, ...changes };
   await assertNoDuplicateSpot(transaction, spot);
+  await logCorrection(transaction, moderatorId, previous, spot);
   await db
     .updateTable('spots')
     .set({ ...toSpotColumns(spot), featured: spot.featured })
