@@ -46,11 +46,9 @@ export class EntityStore {
     for (const content of contents) {
       if (content.version <= (this.removedVersionsById.get(content.id) ?? 0)) continue;
       const current = this.contentById.get(content.id);
-      if (content.author) this.putAuthor(content.author);
+      this.recordAuthor(content, current?.author);
       if (content.kind === 'question' && content.helpfulReply)
         this.putContents([content.helpfulReply]);
-      else if (current?.author && !UNATTRIBUTABLE_KINDS.includes(content.kind))
-        this.authorsById.set(current.author.id, null);
       this.setContent(current ? mergeContent(current, content) : content);
     }
   }
@@ -86,6 +84,14 @@ export class EntityStore {
   removeContentByAuthor(authorId: string): void {
     for (const content of [...this.contentById.values()]) {
       if (content.author?.id === authorId) this.removeContent(content.id);
+    }
+  }
+
+  private recordAuthor({ author, kind }: AnyContent, previousAuthor?: Author | null): void {
+    if (author) {
+      this.putAuthor(author);
+    } else if (previousAuthor && !UNATTRIBUTABLE_KINDS.includes(kind)) {
+      this.authorsById.set(previousAuthor.id, null);
     }
   }
 
