@@ -12,17 +12,26 @@ interface FeatureLinkProps {
   icon: LucideIcon;
   title: string;
   description: string;
+  /** Adds the page margins, which a list does not have. */
+  isListHeader?: boolean;
   onPress(): void;
 }
 
 /** Introduces another screen from within a list or a form. */
-export function FeatureLink({ icon, title, description, onPress }: FeatureLinkProps): ReactNode {
+export function FeatureLink({
+  icon,
+  title,
+  description,
+  isListHeader,
+  onPress,
+}: FeatureLinkProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={title}
       accessibilityHint={description}
       onPress={onPress}
-      style={[layoutStyles.row, useStyles().link]}
+      style={[layoutStyles.row, styles.link, isListHeader && styles.listHeader]}
     >
       <Icon icon={icon} color="accent" />
       <Column isFlexible>
@@ -44,4 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
+  listHeader: { marginHorizontal: SPACE.page, marginTop: SPACE.md },
 }));

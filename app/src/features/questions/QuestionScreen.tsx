@@ -9,6 +9,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { PostByline } from '../content/PostByline';
 import { ThreadScreen } from '../replies/ThreadScreen';
+import { DateSafetyLink } from '../safety/DateSafetyLink';
 import { AnswerCard } from './AnswerCard';
 import { QuestionTags } from './QuestionTags';
 
@@ -39,6 +40,7 @@ export const QuestionScreen = observer(function QuestionScreen({
               {question.title}
             </Text>
             {body !== '' && <Text selectable>{body}</Text>}
+            {question.category === 'safety' && <DateSafetyLink />}
           </Entry>
           <SectionHeading title={t`Answers (${answerCount})`} />
         </>

@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { FilterBar, FilterChip } from '../../ui/list/FilterBar';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { DateSafetyLink } from '../safety/DateSafetyLink';
 import { SearchButton } from '../search/SearchButton';
 import { AskButton } from './AskButton';
 import { getCategoryOptions } from './labels';
@@ -54,6 +55,7 @@ export const QuestionsScreen = observer(function QuestionsScreen(): ReactNode {
       <PagedList
         listRef={listRef}
         query={query}
+        header={category === 'safety' ? <DateSafetyLink isListHeader /> : undefined}
         renderItem={(id) => <QuestionCard id={id} />}
         emptyState={
           <EmptyState

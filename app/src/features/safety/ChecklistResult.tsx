@@ -7,7 +7,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import type { Approach } from './approaches';
 import { HELP_LINES } from './help-lines';
-import { HelpLineEntry } from './HelpLineEntry';
+import { HelpLineList } from './HelpLineList';
 
 /** Never states that a date is safe: the checklist covers only a few known approaches. */
 export function ChecklistResult({ matches }: { matches: Approach[] }): ReactNode {
@@ -31,9 +31,9 @@ export function ChecklistResult({ matches }: { matches: Approach[] }): ReactNode
       <Text role="heading" aria-level={2} variant="title">
         {t`Talk to someone`}
       </Text>
-      <HelpLineEntry helpLine={HELP_LINES.policeAdvice} />
-      <HelpLineEntry helpLine={HELP_LINES.consumer} />
-      <HelpLineEntry helpLine={HELP_LINES.emergency} />
+      <HelpLineList
+        helpLines={[HELP_LINES.emergency, HELP_LINES.policeAdvice, HELP_LINES.consumer]}
+      />
     </>
   );
 }

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { useRootNavigation } from '../../core/navigation';
 import { FeatureLink } from '../../ui/FeatureLink';
 
-export function DateSafetyLink(): ReactNode {
+export function DateSafetyLink({ isListHeader }: { isListHeader?: boolean }): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
   return (
     <FeatureLink
+      isListHeader={isListHeader}
       icon={ShieldAlert}
       title={t`Date safety`}
       description={t`Signs of a scam, and who to call`}

@@ -1,16 +1,14 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { useLingui } from '@lingui/react/macro';
-import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { SegmentTabs } from '../../ui/SegmentTabs';
 import { matchApproaches } from './approaches';
 import { Checklist } from './Checklist';
 import { ChecklistResult } from './ChecklistResult';
 import { HELP_LINES } from './help-lines';
-import { HelpLineEntry } from './HelpLineEntry';
+import { HelpLineList } from './HelpLineList';
 
 type Section = 'checklist' | 'result' | 'helpLines';
 
@@ -44,17 +42,7 @@ export function DateSafetyScreen(): ReactNode {
           <Checklist checkedSigns={checkedSigns} onChange={setCheckedSigns} />
         )}
         {section === 'result' && <ChecklistResult matches={matchApproaches(checkedSigns)} />}
-        {section === 'helpLines' && (
-          <>
-            <Notice
-              icon={Info}
-              message={t`An iPhone may not call a number with # from here. Copy it and paste it into the phone app.`}
-            />
-            {Object.values(HELP_LINES).map((helpLine) => (
-              <HelpLineEntry key={helpLine.phoneNumber} helpLine={helpLine} />
-            ))}
-          </>
-        )}
+        {section === 'helpLines' && <HelpLineList helpLines={Object.values(HELP_LINES)} />}
       </ScrollBody>
     </Screen>
   );

@@ -13,6 +13,7 @@ import { LoadError } from '../../ui/LoadError';
 import { MenuRow } from '../../ui/MenuRow';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { DateSafetyLink } from '../safety/DateSafetyLink';
 import { GenreGrid, GenreGridSkeleton } from './GenreGrid';
 import { formatTopicCount } from './localized-text';
 import { STARRED_DECK_ID, TalkStore } from './talk-store';
@@ -60,6 +61,7 @@ export const TalkScreen = observer(function TalkScreen(): ReactNode {
               onPress={() => navigation.navigate('TalkDeck', { deckId: STARRED_DECK_ID })}
             />
           </Column>
+          <DateSafetyLink />
         </Column>
       </ScrollBody>
     </Screen>

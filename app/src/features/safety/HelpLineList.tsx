@@ -1,15 +1,32 @@
 import { useLingui } from '@lingui/react/macro';
 import Copy from 'lucide-react-native/icons/copy';
+import Info from 'lucide-react-native/icons/info';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useApp } from '../../core/context';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
+import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import type { HelpLine } from './help-lines';
 
-export function HelpLineEntry({ helpLine }: { helpLine: HelpLine }): ReactNode {
+export function HelpLineList({ helpLines }: { helpLines: HelpLine[] }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      <Notice
+        icon={Info}
+        message={t`An iPhone may not call a number with # from here. Copy it and paste it into the phone app.`}
+      />
+      {helpLines.map((helpLine) => (
+        <HelpLineEntry key={helpLine.phoneNumber} helpLine={helpLine} />
+      ))}
+    </>
+  );
+}
+
+function HelpLineEntry({ helpLine }: { helpLine: HelpLine }): ReactNode {
   const { t } = useLingui();
   const { platform } = useApp();
   const showToast = useToast();
