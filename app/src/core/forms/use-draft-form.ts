@@ -38,16 +38,15 @@ export function useDraftForm<Values extends FieldValues, Result>(
   const [restoredDraft] = useState(() => storage.getItem(storageKey) as Draft<Values> | undefined);
   const [hasDraft, setHasDraft] = useState(restoredDraft !== undefined);
   const isMounted = useRef(false);
+  // Not read from storage: a send that an earlier form started may remove the draft that this one shows.
+  const idempotencyKey = useRef(restoredDraft?.idempotencyKey);
   const thinkTwice = useThinkTwice(options.schema as AnyObjectSchema, options.defaultValues);
   const { findings, closePrompt } = thinkTwice;
 
   const storeDraft = useCallback(
     (values: Partial<Values>, newKey?: string): Draft<Values> => {
-      const previous = storage.getItem(storageKey) as Draft<Values> | undefined;
-      const draft = {
-        values,
-        idempotencyKey: newKey ?? previous?.idempotencyKey ?? platform.createUuid(),
-      };
+      idempotencyKey.current = newKey ?? idempotencyKey.current ?? platform.createUuid();
+      const draft = { values, idempotencyKey: idempotencyKey.current };
       storage.setItem(storageKey, draft);
       setHasDraft(true);
       return draft;
@@ -64,6 +63,7 @@ export function useDraftForm<Values extends FieldValues, Result>(
 
   function discardDraft(): void {
     form.reset(options.defaultValues);
+    idempotencyKey.current = undefined;
     storage.setItem(storageKey, undefined);
     setHasDraft(false);
     thinkTwice.resetConfirmations();

@@ -39,7 +39,11 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactNode {
   const resend = useMutation({
     mutationFn: () => session.callApi(authEndpoints.sendCode, { email, locale: language.locale }),
     onMutate: verification.reset,
-    onSuccess: () => showToast(t`We sent a new code.`),
+    onSuccess() {
+      // Autofill would append the new code to the old one.
+      setCode('');
+      showToast(t`We sent a new code.`);
+    },
   });
 
   // A reload in the browser forgets the address.
@@ -56,7 +60,7 @@ export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactNode {
   function changeCode(text: string): void {
     setCode(text);
     // Typing never submits by itself, because six digits may be the first half of twelve.
-    const isPastedOrAutofilled = text.length - code.length > 1;
+    const isPastedOrAutofilled = Math.abs(text.length - code.length) !== 1;
     if (isPastedOrAutofilled && COMPLETE_CODE_PATTERN.test(normalizeCode(text))) verifyCode(text);
   }
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, layoutStyles, Row } from '../Layout';
+import { StyleSheet, View } from 'react-native';
+import { Column, layoutStyles } from '../Layout';
 import { Text } from '../Text';
+import { SPACE } from '../tokens';
+import { useErrorViewRef } from './FormBody';
 
 interface FieldProps {
   label?: string;
@@ -15,6 +17,7 @@ interface FieldProps {
 /** A control with its label above, and its error or hint beneath. */
 export function Field({ label, hint, error, counter, children }: FieldProps): ReactNode {
   const note = error ?? hint;
+  const notesRef = useErrorViewRef(error !== undefined);
   return (
     <Column gap="xs">
       {label !== undefined && (
@@ -24,7 +27,7 @@ export function Field({ label, hint, error, counter, children }: FieldProps): Re
       )}
       {children}
       {note || counter ? (
-        <Row gap="md" style={styles.notes}>
+        <View ref={notesRef} collapsable={false} style={styles.notes}>
           <Text
             key={error}
             role={error ? 'alert' : undefined}
@@ -35,7 +38,7 @@ export function Field({ label, hint, error, counter, children }: FieldProps): Re
             {note}
           </Text>
           {counter}
-        </Row>
+        </View>
       ) : null}
     </Column>
   );
@@ -43,5 +46,5 @@ export function Field({ label, hint, error, counter, children }: FieldProps): Re
 
 const styles = StyleSheet.create({
   label: { marginBottom: 2 },
-  notes: { alignItems: 'flex-start' },
+  notes: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
 });

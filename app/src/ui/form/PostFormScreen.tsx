@@ -11,10 +11,11 @@ import { useRootNavigation } from '../../core/navigation';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
-import { Screen, ScrollBody } from '../Screen';
+import { Screen } from '../Screen';
 import { ConfirmSheet } from '../sheet/ConfirmSheet';
 import { useSheet } from '../sheet/SheetProvider';
 import { Text } from '../Text';
+import { FormBody } from './FormBody';
 import { SaveError } from './SaveError';
 
 interface PostFormScreenProps<Values extends FieldValues> {
@@ -38,7 +39,7 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
   const { canWrite } = useAccount();
   const { openSheet } = useSheet();
   const navigation = useRootNavigation();
-  const { errors } = useFormState({ control: draftForm.form.control });
+  const { errors, submitCount } = useFormState({ control: draftForm.form.control });
   const invalidFields = Object.entries(fieldLabels)
     .flatMap(([name, label]) => (name in errors ? [label] : []))
     .join(' / ');
@@ -85,7 +86,7 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
         </>
       }
     >
-      <ScrollBody>
+      <FormBody submitCount={submitCount}>
         {children}
         <Notice
           icon={ShieldCheck}
@@ -94,7 +95,7 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
         <Text variant="caption" color="textMuted" isCentered>
           {t`Your draft is kept on this device until you send it.`}
         </Text>
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 });

@@ -1,5 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import { createContext, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { Modal } from 'react-native';
 import { useRequiredContext } from '../../core/context';
 import { useReducedMotion } from '../use-reduced-motion';
@@ -28,14 +37,27 @@ interface SheetProviderProps {
 export function SheetProvider({ scope, Guard, children }: SheetProviderProps): ReactNode {
   const { t } = useLingui();
   const isMotionReduced = useReducedMotion();
-  const [sheet, setSheet] = useState<{ content: ReactNode; scope: unknown }>();
+  const navigation = useContext(NavigationContainerRefContext);
+  const [sheet, setSheet] = useState<{ content: ReactNode; scope: unknown; routeKey?: string }>();
   const controls = useMemo<SheetControls>(
     () => ({
-      openSheet: (content) => setSheet({ content, scope }),
+      openSheet: (content) =>
+        setSheet({ content, scope, routeKey: navigation?.getCurrentRoute()?.key }),
       closeSheet: () => setSheet(undefined),
     }),
-    [scope],
+    [navigation, scope],
   );
+
+  // The browser's Back button and a deep link change the screen beneath an open sheet.
+  useEffect(
+    () =>
+      navigation?.addListener('state', () => {
+        const routeKey = navigation.getCurrentRoute()?.key;
+        setSheet((current) => (current?.routeKey === routeKey ? current : undefined));
+      }),
+    [navigation],
+  );
+
   return (
     <SheetContext value={controls}>
       {children}
