@@ -1,10 +1,10 @@
+import { markContentHidden } from '../server/test/support/database-state';
 import { createMember, postExperience } from '../server/test/support/fixtures';
 import { queryDatabase } from '../server/test/support/test-database';
 import { AppDriver } from './support/app-driver';
 import { readDeviceStorage, signInWithCode, signOut } from './support/flows';
 import { holdResponse } from './support/network-faults';
 import { expect, test } from './support/test';
-import { markContentHidden } from '../server/test/support/database-state';
 
 const DRAFT_BODY = 'まだ誰にも話していない下書きです。';
 

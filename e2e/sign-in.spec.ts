@@ -1,6 +1,7 @@
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { findLatestCode } from '../server/dev/mailers';
 import { createEmail, createMember } from '../server/test/support/fixtures';
+import { queryDatabase } from '../server/test/support/test-database';
 import type { AppDriver } from './support/app-driver';
 import { requestCode, signInWithCode } from './support/flows';
 import { dropResponses } from './support/network-faults';
@@ -44,14 +45,23 @@ test('a returning member signs in with a code typed in full-width digits', async
   await expect(app.getMessage(EMPTY_FEED_MESSAGE)).toBeVisible();
 });
 
-test('a resent code that is pasted over a wrong one signs in', async ({ app, server }) => {
-  const { email } = await createMember(server);
-  const firstCode = await requestCode(app, server, email);
+test('the right code, pasted over a wrong one, signs in', async ({ app, server }) => {
+  const code = await requestCode(app, server, (await createMember(server)).email);
   await app.fillField(
     'Code',
-    firstCode.replace(/\d/g, (digit) => String(9 - Number(digit))),
+    code.replace(/\d/g, (digit) => String(9 - Number(digit))),
   );
   await expect(app.getMessage('Code invalid or expired')).toBeVisible();
+
+  await app.fillField('Code', code);
+
+  await expect(app.getMessage(EMPTY_FEED_MESSAGE)).toBeVisible();
+});
+
+test('a resent code signs in after the first has expired', async ({ app, server }) => {
+  const { email } = await createMember(server);
+  await requestCode(app, server, email);
+  await queryDatabase(server.databaseUrl, 'UPDATE sign_in_codes SET expires_at = now()');
 
   await app.pressButton('Send a new code');
   await expect(app.toast).toHaveText(app.translate('We sent a new code.'));
