@@ -11,6 +11,7 @@ import { readDevelopmentConfig } from '../config';
 import { createDatabaseIfMissing } from '../databases';
 import { RecordingMailer } from '../mailers';
 import { getSampleEmail, signUpMembers } from './community';
+import { SAMPLE_MODERATOR_EMAIL } from './moderation';
 import { sampleSteps } from './steps';
 
 /** Goes through the API, so that the sample obeys every rule that members' posts do. */
@@ -32,6 +33,7 @@ async function addSample(
     await step.run({ members, server, db });
   }
   console.log(`Added the sample. Sign in with any address, or as ${getSampleEmail('hana')}.`);
+  console.log(`To moderate, sign in as ${SAMPLE_MODERATOR_EMAIL}. npm run dev prints each code.`);
 }
 
 await runCommand(async () => {

@@ -1,5 +1,6 @@
 import type { SampleStep } from './community';
 import { experienceSteps } from './experiences';
+import { moderationSteps } from './moderation';
 import { questionSteps } from './questions';
 import { newsSteps } from './news';
 import { spotSteps } from './spots';
@@ -9,4 +10,5 @@ export const sampleSteps: SampleStep[] = [
   ...spotSteps,
   ...newsSteps,
   ...questionSteps,
+  ...moderationSteps,
 ];

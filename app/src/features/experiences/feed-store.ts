@@ -47,6 +47,8 @@ export class FeedStore {
   }
 
   private recordArrival(event: LiveEvent): void {
+    // Arrivals name no author. A block refetches the feed, which brings the others' posts.
+    if (event.type === 'blockChanged') this.arrivals = [];
     if (event.type === 'experienceCreated')
       this.arrivals = [...this.arrivals, event].slice(-MAX_ARRIVALS);
   }

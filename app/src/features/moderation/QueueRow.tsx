@@ -105,7 +105,7 @@ function TargetPreview({ item }: { item: QueueItem }): ReactNode {
       <Quotation label={t`As reported`} text={item.reportedText} numberOfLines={4} />
       <Quotation label={t`In reply to`} text={item.parentExcerpt} numberOfLines={1} />
       <Quotation label={t`Reporters' notes`} text={item.notes.join('\n')} numberOfLines={4} />
-      <Text variant="label" color="accent">{t`See the thread and reports`}</Text>
+      <Text variant="label" color="accent">{t`See the context and reports`}</Text>
     </Touchable>
   );
 }
