@@ -1,10 +1,12 @@
 import type { Endpoint } from './core/endpoint';
+import { accountEndpoints } from './features/accounts';
 import { authEndpoints } from './features/auth';
 import { blockEndpoints } from './features/blocks';
 import { experienceEndpoints } from './features/experiences';
 import { insightEndpoints } from './features/insights';
 import { moderationEndpoints } from './features/moderation';
 import { newsEndpoints } from './features/news';
+import { pageEndpoints } from './features/pages';
 import { profileEndpoints } from './features/profiles';
 import { questionEndpoints } from './features/questions';
 import { replyEndpoints } from './features/replies';
@@ -16,12 +18,14 @@ import { talkEndpoints } from './features/talk';
 
 /** Every endpoint, by operation id. The server refuses to register one that is not listed. */
 export const allEndpoints = {
+  ...accountEndpoints,
   ...authEndpoints,
   ...blockEndpoints,
   ...experienceEndpoints,
   ...insightEndpoints,
   ...moderationEndpoints,
   ...newsEndpoints,
+  ...pageEndpoints,
   ...profileEndpoints,
   ...questionEndpoints,
   ...replyEndpoints,

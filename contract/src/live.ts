@@ -7,6 +7,8 @@ export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const CLOSE_CODES = {
   /** The token is invalid, expired or revoked. Reconnecting with it is pointless. */
   unauthorized: 4401,
+  /** The token's account was deleted. The client erases what it has stored for the account. */
+  accountDeleted: 4410,
   /** The client sent a malformed message, too many messages, or no `auth` message in time. */
   policyViolation: 1008,
   /** The server cannot deliver events now. The client reconnects and refetches. */
@@ -26,6 +28,8 @@ export type LiveEvent =
   | { type: 'contentRemoved'; id: string; version: number }
   /** The member's own role, status, nickname or avatar was changed for them. */
   | { type: 'userChanged' }
+  /** Sent to everyone, so that no app keeps showing the user's nickname. */
+  | { type: 'userDeleted'; userId: string }
   /** The member has blocked or unblocked `userId`, on this or another device. */
   | { type: 'blockChanged'; userId: string; isBlocked: boolean }
   /** Sent to moderators only. */

@@ -1,5 +1,8 @@
 import type { RouteContext } from './core/http/router';
 import type { Job } from './core/jobs';
+import { resumeErasuresJob } from './features/accounts/erase-activity';
+import { purgeRetainedSuspensionsJob } from './features/accounts/retained-suspensions';
+import { registerAccountRoutes } from './features/accounts/routes';
 import { purgeExpiredRowsJob } from './features/auth/jobs';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
@@ -10,6 +13,7 @@ import { sendDigestJob } from './features/moderation/digest';
 import { registerModerationRoutes } from './features/moderation/routes';
 import { importNewsJob } from './features/news/jobs';
 import { registerNewsRoutes } from './features/news/routes';
+import { registerPageRoutes } from './features/pages/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
@@ -21,12 +25,14 @@ import { registerSystemRoutes } from './features/system/routes';
 import { registerTalkRoutes } from './features/talk/routes';
 
 export function registerFeatureRoutes(context: RouteContext): void {
+  registerAccountRoutes(context);
   registerAuthRoutes(context);
   registerBlockRoutes(context);
   registerExperienceRoutes(context);
   registerInsightRoutes(context);
   registerModerationRoutes(context);
   registerNewsRoutes(context);
+  registerPageRoutes(context);
   registerProfileRoutes(context);
   registerQuestionRoutes(context);
   registerReplyRoutes(context);
@@ -43,4 +49,6 @@ export const featureJobs: Job[] = [
   refreshAppTotalsJob,
   importNewsJob,
   purgeExpiredRowsJob,
+  purgeRetainedSuspensionsJob,
+  resumeErasuresJob,
 ];

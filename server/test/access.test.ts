@@ -17,6 +17,7 @@ const GUEST_ROUTES = [
   'GET /avatars/:id',
   'GET /health',
   'GET /openapi.json',
+  'GET /pages/:name',
   'POST /auth/otp/send',
   'POST /auth/otp/verify',
 ];
@@ -25,6 +26,7 @@ const WRITES_WHILE_SUSPENDED = [
   'PUT /blocks/:userId',
   'DELETE /blocks/:userId',
   'DELETE /experiences/:id',
+  'DELETE /me',
   'DELETE /me/avatar',
   'DELETE /questions/:id',
   'DELETE /replies/:id',

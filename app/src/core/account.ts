@@ -3,7 +3,7 @@ import { profileEndpoints, type User } from '@atobanashi/contract/features/profi
 import { action, makeObservable, observableRef, reaction } from 'mobx';
 import type { KeyValueStore, Unsubscribe } from '../platform/platform';
 import { AccountStorage, type AccountItems } from './account-storage';
-import { createApi, type CallApi } from './api';
+import { createApi, getSessionEndReason, type CallApi, type SessionEndReason } from './api';
 import type { Connectivity } from './connectivity';
 import { applyContentEvent } from './data/content-events';
 import { EntityStore } from './data/entities';
@@ -34,7 +34,7 @@ interface AccountOptions {
   token: string;
   user: User;
   onUserChange(user: User): void;
-  onUnauthorized(): void;
+  onUnauthorized(reason: SessionEndReason): void;
 }
 
 type StoreClass<Store> = new (account: Account) => Store;
@@ -120,8 +120,9 @@ export class Account {
     void this.queryClient.invalidateQueries();
   }
 
-  private handleApiError({ code }: ApiError): void {
-    if (code === 'unauthorized') this.options.onUnauthorized();
-    if (code === 'suspended') void this.refetchUser();
+  private handleApiError(error: ApiError): void {
+    const endReason = getSessionEndReason(error);
+    if (endReason) this.options.onUnauthorized(endReason);
+    if (error.code === 'suspended') void this.refetchUser();
   }
 }

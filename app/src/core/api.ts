@@ -4,7 +4,7 @@ import {
   type InputOf,
   type ResponseOf,
 } from '@atobanashi/contract/core/endpoint';
-import { ApiError, type ErrorBody } from '@atobanashi/contract/core/errors';
+import { ApiError, hasErrorCode, type ErrorBody } from '@atobanashi/contract/core/errors';
 import { FetchError, ofetch } from 'ofetch';
 import type { Connectivity } from './connectivity';
 
@@ -31,6 +31,14 @@ interface ApiOptions {
   connectivity: Connectivity;
   token?: string;
   onError?(error: ApiError): void;
+}
+
+/** Why the server refuses a token for good. */
+export type SessionEndReason = 'expired' | 'deleted';
+
+export function getSessionEndReason(error: unknown): SessionEndReason | undefined {
+  if (hasErrorCode(error, 'account_deleted')) return 'deleted';
+  return hasErrorCode(error, 'unauthorized') ? 'expired' : undefined;
 }
 
 function toApiError(error: unknown): ApiError {

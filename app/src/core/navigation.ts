@@ -37,6 +37,7 @@ export type RootParamList = {
   Settings: undefined;
   Rules: undefined;
   BlockedUsers: undefined;
+  DeleteAccount: undefined;
   Moderation: undefined;
   Review: TargetKey;
   NewsEditor: undefined;

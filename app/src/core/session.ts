@@ -1,15 +1,16 @@
 import { hasErrorCode } from '@atobanashi/contract/core/errors';
+import { accountEndpoints, type PostsChoice } from '@atobanashi/contract/features/accounts';
 import { authEndpoints } from '@atobanashi/contract/features/auth';
 import type { User } from '@atobanashi/contract/features/profiles';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { Platform, Unsubscribe } from '../platform/platform';
 import { Account, openStoredAccountData, type StoredAccountData } from './account';
-import { createApi, type CallApi } from './api';
+import { createApi, getSessionEndReason, type CallApi, type SessionEndReason } from './api';
 import type { Connectivity } from './connectivity';
 import { StoredValue } from './stored-value';
 
 type SessionState =
-  | { status: 'loading' | 'signedOut' | 'expired' }
+  | { status: 'loading' | 'signedOut' | SessionEndReason }
   | { status: 'needsProfile'; token: string }
   | { status: 'signedIn'; token: string; account: Account; storedData: StoredAccountData };
 
@@ -42,7 +43,10 @@ export class Session {
     return createApi({
       ...this.apiOptions,
       token,
-      onError: (error) => error.code === 'unauthorized' && this.expireSession(token),
+      onError: (error) => {
+        const endReason = getSessionEndReason(error);
+        if (endReason) this.handleTokenRefusal(token, endReason);
+      },
     });
   }
 
@@ -96,12 +100,24 @@ export class Session {
     await this.revokePendingTokens();
   }
 
+  /** Deletes the account on the server, and then its cache and drafts on this device. */
+  async deleteAccount(posts: PostsChoice): Promise<void> {
+    const { token } = this;
+    try {
+      await this.callApi(accountEndpoints.deleteAccount, { posts });
+    } catch (error) {
+      // This refusal answers a retry whose first attempt succeeded.
+      if (!hasErrorCode(error, 'account_deleted')) throw error;
+    }
+    this.handleTokenRefusal(token, 'deleted');
+  }
+
   async revokePendingTokens(): Promise<void> {
     for (const token of (await this.tokensToRevoke.readValue()) ?? []) {
       try {
         await createApi({ ...this.apiOptions, token })(authEndpoints.signOut, {});
       } catch (error) {
-        if (!hasErrorCode(error, 'unauthorized')) return;
+        if (!getSessionEndReason(error)) return;
       }
       await this.tokensToRevoke.updateValue((tokens = []) =>
         tokens.filter((other) => other !== token),
@@ -124,21 +140,23 @@ export class Session {
       user,
       onUserChange: (changedUser) =>
         token === this.token && void this.storedUser.writeValue(changedUser),
-      onUnauthorized: () => this.expireSession(token),
+      onUnauthorized: (reason) => this.handleTokenRefusal(token, reason),
     });
     await account.open();
     this.setState({ status: 'signedIn', token, account, storedData });
   }
 
-  /** Keeps the drafts for the same account's next sign-in. A refusal of an earlier token is ignored. */
-  private expireSession(refusedToken: string | undefined): void {
+  /** An expiry keeps the drafts for the account's next sign-in. A refusal of an earlier token is ignored. */
+  private handleTokenRefusal(refusedToken: string | undefined, reason: SessionEndReason): void {
     const { state } = this;
     if (refusedToken !== this.token) return;
-    this.endSession('expired');
-    if (state.status === 'signedIn') void state.storedData.snapshot.removeValue();
+    this.endSession(reason);
+    if (state.status !== 'signedIn') return;
+    void state.storedData.snapshot.removeValue();
+    if (reason === 'deleted') void state.storedData.items.removeValue();
   }
 
-  private endSession(status: 'signedOut' | 'expired'): void {
+  private endSession(status: 'signedOut' | SessionEndReason): void {
     this.setState({ status });
     void this.storedToken.removeValue();
     void this.storedUser.removeValue();

@@ -53,6 +53,8 @@ export interface Platform {
   setContentLanguage(locale: string): void;
   /** Opens the system share sheet, or copies `text` in a browser that has none. */
   shareText(text: string): Promise<ShareMethod>;
+  /** Offers `json` as a file: through the share sheet on a phone, and as a download in a browser. */
+  saveJsonFile(fileName: string, json: string): Promise<void>;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
   RefreshControl: ComponentType<RefreshControlProps>;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { RootParamList } from '../core/navigation';
 import type { Session } from '../core/session';
+import { DeleteAccountScreen } from '../features/accounts/DeleteAccountScreen';
 import { CodeScreen } from '../features/auth/CodeScreen';
 import { RulesScreen } from '../features/auth/RulesScreen';
 import { WelcomeScreen } from '../features/auth/WelcomeScreen';
@@ -66,7 +67,7 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false }}
     >
-      {(status === 'signedOut' || status === 'expired') && (
+      {(status === 'signedOut' || status === 'expired' || status === 'deleted') && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="Code" component={CodeScreen} />
@@ -101,6 +102,7 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </>
       )}
       {isModerator && (

@@ -1,10 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import Ban from 'lucide-react-native/icons/ban';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../core/navigation';
+import { ExportDataRow } from '../features/accounts/ExportDataRow';
 import { AppLockRow } from '../features/app-lock/AppLockRow';
 import { SignOutRow } from '../features/auth/SignOutRow';
+import { PageRow } from '../features/pages/PageLinks';
 import { Column } from '../ui/Layout';
 import { MenuRow } from '../ui/MenuRow';
 import { Screen, ScrollBody } from '../ui/Screen';
@@ -34,8 +37,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
             onPress={() => navigation.navigate('BlockedUsers')}
           />
         </SettingsGroup>
+        <SettingsGroup title={t`About Atobanashi`}>
+          <PageRow name="terms" />
+          <PageRow name="privacy" />
+          <PageRow name="contact" />
+        </SettingsGroup>
         <SettingsGroup title={t`Account`}>
+          <ExportDataRow />
           <SignOutRow />
+          <MenuRow
+            icon={Trash}
+            label={t`Delete account`}
+            hasChevron
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
         </SettingsGroup>
       </ScrollBody>
     </Screen>

@@ -40,6 +40,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         Settings: 'settings',
         Rules: 'rules',
         BlockedUsers: 'settings/blocked',
+        DeleteAccount: 'settings/delete-account',
         Moderation: 'moderation',
         Review: 'moderation/review/:targetType/:targetId',
         NewsEditor: 'moderation/news',

@@ -3,6 +3,7 @@ export const STATUS_BY_ERROR_CODE = {
   personal_info: 400,
   code_invalid: 400,
   unauthorized: 401,
+  account_deleted: 401,
   forbidden: 403,
   profile_required: 403,
   suspended: 403,

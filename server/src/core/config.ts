@@ -56,6 +56,8 @@ const settingsSchema = object({
     isProxyList,
   ),
   CONTACT_EMAIL: string().trim().email('${path} must be an e-mail address'),
+  OPERATOR_NAME: string().trim(),
+  OPERATOR_ADDRESS: string().trim(),
   HOST: string().trim().default('127.0.0.1'),
   PORT: number().typeError('${path} must be a number').integer().min(0).max(65535).default(3000),
   DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(1).default(10),
@@ -83,6 +85,9 @@ export interface Config {
   mailFrom: string;
   /** The address that members write to, for example to appeal a suspension. */
   contactEmail: string;
+  /** The public pages show these two if they are set. */
+  operatorName?: string;
+  operatorAddress?: string;
   jwtSecret: string;
   trustedProxies: string[];
   host: string;
@@ -115,6 +120,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     contactEmail: settings.CONTACT_EMAIL ?? extractAddress(settings.MAIL_FROM),
+    operatorName: settings.OPERATOR_NAME,
+    operatorAddress: settings.OPERATOR_ADDRESS,
     jwtSecret: settings.JWT_SECRET,
     trustedProxies: parseProxies(settings.TRUST_PROXY),
     host: settings.HOST,

@@ -19,18 +19,39 @@ export interface Viewer {
   status: UserStatus | null;
 }
 
+interface TokenClaims {
+  accountId: string;
+  sessionId: string;
+}
+
 export interface Sessions {
   /** Creates a session and returns its token. */
   createToken(transaction: Transaction, accountId: string, role: UserRole): Promise<string>;
-  /** Checks the signature of `token` and returns its session id. */
-  verifyToken(token: string): string;
+  /** Checks the signature of `token` and returns its claims. */
+  verifyToken(token: string): TokenClaims;
   /** Reads the session, role and status from the database, so that a change acts at once. */
-  loadViewer(sessionId: string): Promise<Viewer>;
+  loadViewer(claims: TokenClaims): Promise<Viewer>;
+}
+
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('account_deleted', "The token's account was deleted");
 }
 
 export function createSessions({ config, db, clock }: Dependencies): Sessions {
   const signJwt = createSigner({ key: config.jwtSecret, algorithm: 'HS256' });
   const verifyJwt = createVerifier({ key: config.jwtSecret, algorithms: ['HS256'] });
+
+  /** A client keeps its drafts after an expiry and erases them after a deletion, so the codes differ. */
+  async function createEndedSessionError(accountId: string): Promise<ApiError> {
+    const user = await db
+      .selectFrom('users')
+      .select('status')
+      .where('id', '=', accountId)
+      .executeTakeFirst();
+    return user?.status === 'deleted'
+      ? createAccountDeletedError()
+      : new ApiError('unauthorized', 'The session has expired or was revoked');
+  }
 
   return {
     async createToken(transaction, accountId, role) {
@@ -47,13 +68,14 @@ export function createSessions({ config, db, clock }: Dependencies): Sessions {
 
     verifyToken(token) {
       try {
-        return (verifyJwt(token) as { sid: string }).sid;
+        const { uid, sid } = verifyJwt(token) as { uid: string; sid: string };
+        return { accountId: uid, sessionId: sid };
       } catch {
         throw new ApiError('unauthorized', 'The bearer token is missing or invalid');
       }
     },
 
-    async loadViewer(sessionId) {
+    async loadViewer({ accountId, sessionId }) {
       const now = clock.now();
       const row = await db
         .selectFrom('sessions')
@@ -62,9 +84,7 @@ export function createSessions({ config, db, clock }: Dependencies): Sessions {
         .select(AUTHOR_COLUMNS)
         .where('sessions.id', '=', sessionId)
         .executeTakeFirst();
-      if (!row || row.expires_at <= now) {
-        throw new ApiError('unauthorized', 'The session has expired or was revoked');
-      }
+      if (!row || row.expires_at <= now) throw await createEndedSessionError(accountId);
 
       const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
       // Extending at most daily keeps reads free of writes.

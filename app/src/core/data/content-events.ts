@@ -39,6 +39,8 @@ export function applyContentEvent(account: DataSource & { user: User }, event: L
   const { entities, user } = account;
   if (event.type === 'reactionsChanged' || event.type === 'repliesChanged') {
     entities.putCounters(event.id, event);
+  } else if (event.type === 'userDeleted') {
+    entities.removeAuthor(event.userId);
   } else if (event.type === 'blockChanged') {
     applyBlockChange(account, event);
   } else if (event.type === 'contentChanged' || event.type === 'contentRemoved') {

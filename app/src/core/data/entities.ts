@@ -30,8 +30,9 @@ export class EntityStore {
 
   getAnyContent(id: string): AnyContent | undefined {
     const content = this.contentById.get(id);
-    if (!content?.author) return content;
-    return { ...content, author: this.authorsById.get(content.author.id) ?? null };
+    if (content?.kind === 'question' && content.helpfulReply)
+      return { ...this.joinAuthor(content), helpfulReply: this.joinAuthor(content.helpfulReply) };
+    return content && this.joinAuthor(content);
   }
 
   getContent<Kind extends AnyContent['kind']>(
@@ -57,6 +58,12 @@ export class EntityStore {
     const current = this.authorsById.get(id);
     if (current === null || version <= (current?.version ?? 0)) return;
     this.authorsById.set(id, { id, nickname, mbti, avatarUrl, version });
+    this.revision += 1;
+  }
+
+  /** Shows all content by `authorId` as a deleted user's. Later copies of the author are ignored. */
+  removeAuthor(authorId: string): void {
+    this.authorsById.set(authorId, null);
     this.revision += 1;
   }
 
@@ -91,8 +98,13 @@ export class EntityStore {
     if (author) {
       this.putAuthor(author);
     } else if (previousAuthor && !UNATTRIBUTABLE_KINDS.includes(kind)) {
-      this.authorsById.set(previousAuthor.id, null);
+      this.removeAuthor(previousAuthor.id);
     }
+  }
+
+  private joinAuthor<Item extends AnyContent>(content: Item): Item {
+    if (!content.author) return content;
+    return { ...content, author: this.authorsById.get(content.author.id) ?? null };
   }
 
   private setContent(content: AnyContent): void {

@@ -8,6 +8,7 @@ import {
 } from '@atobanashi/contract/live';
 import { reaction } from 'mobx';
 import type { Unsubscribe } from '../../platform/platform';
+import type { SessionEndReason } from '../api';
 import type { Connectivity } from '../connectivity';
 import { createThrottledTask } from '../throttle';
 import { WatchList } from './watch-list';
@@ -22,7 +23,7 @@ interface LiveOptions {
   connectivity: Connectivity;
   /** Called after each connection. Events before it were missed, so the caller refetches. */
   onReady(): void;
-  onUnauthorized(): void;
+  onUnauthorized(reason: SessionEndReason): void;
 }
 
 /** A WebSocket that is open while the app is online and in the foreground. */
@@ -76,7 +77,8 @@ export class LiveConnection {
     socket.onopen = () => this.sendMessage({ type: 'auth', token: this.options.token });
     socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data));
     socket.onclose = ({ code }) => {
-      if (code === CLOSE_CODES.unauthorized) this.options.onUnauthorized();
+      if (code === CLOSE_CODES.unauthorized) this.options.onUnauthorized('expired');
+      else if (code === CLOSE_CODES.accountDeleted) this.options.onUnauthorized('deleted');
       else this.scheduleReconnect();
     };
     this.socket = socket;

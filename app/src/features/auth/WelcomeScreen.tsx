@@ -1,5 +1,6 @@
 import { authEndpoints, emailFormSchema } from '@atobanashi/contract/features/auth';
 import { useLingui } from '@lingui/react/macro';
+import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { Screen, ScrollBody } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { SPACE } from '../../ui/tokens';
+import { PageLinks } from '../pages/PageLinks';
 import { CommunityRules } from './CommunityRules';
 import { SignInError } from './SignInError';
 
@@ -55,6 +57,12 @@ export const WelcomeScreen = observer(function WelcomeScreen({
           {session.state.status === 'expired' && (
             <Notice icon={Clock} message={t`Please sign in again. Your drafts are kept.`} />
           )}
+          {session.state.status === 'deleted' && (
+            <Notice
+              icon={Check}
+              message={t`Your account has been deleted. Thank you for being here.`}
+            />
+          )}
           <TextField
             control={form.control}
             name="email"
@@ -84,6 +92,7 @@ export const WelcomeScreen = observer(function WelcomeScreen({
           </Text>
           <CommunityRules />
         </Column>
+        <PageLinks names={['terms', 'privacy', 'contact']} />
       </ScrollBody>
     </Screen>
   );

@@ -20,6 +20,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheet } from '../../ui/sheet/SheetProvider';
 import { useToast } from '../../ui/Toast';
 import { CommunityRules } from '../auth/CommunityRules';
+import { PageLinks } from '../pages/PageLinks';
 import { saveAvatar, type AvatarChange } from './AvatarPicker';
 import { ProfileFields } from './ProfileFields';
 
@@ -96,6 +97,7 @@ export function ProfileSetupScreen(): ReactNode {
           onAvatarChange={setAvatarChange}
         />
         <MenuRow icon={ScrollText} label={t`Community rules`} hasChevron onPress={showRules} />
+        <PageLinks names={['terms', 'privacy']} />
       </ScrollBody>
     </Screen>
   );

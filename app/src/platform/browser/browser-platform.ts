@@ -9,6 +9,7 @@ import { location } from './location';
 import { MapView } from './MapView';
 import { watchNetwork } from './network';
 import { RefreshControl } from './RefreshControl';
+import { saveJsonFile } from './save-file';
 import { shareText } from './share-text';
 import { browserStorage } from './storage';
 import { createUuid } from './uuid';
@@ -27,6 +28,7 @@ export const browserPlatform: Platform = {
   copyText,
   deviceLock: null,
   shareText,
+  saveJsonFile,
   location,
   MapView,
   RefreshControl,

@@ -12,6 +12,7 @@ import { deviceLock } from './device-lock';
 import { location } from './location';
 import { MapView } from './MapView';
 import { watchNetwork } from './network';
+import { saveJsonFile } from './save-file';
 import { secrets } from './secrets';
 import { shareText } from './share-text';
 
@@ -28,6 +29,7 @@ export const phonePlatform: Platform = {
   copyText,
   deviceLock,
   shareText,
+  saveJsonFile,
   location,
   MapView,
   RefreshControl,

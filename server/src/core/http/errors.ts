@@ -1,6 +1,8 @@
 import { ApiError, STATUS_BY_ERROR_CODE, type ErrorBody } from '@atobanashi/contract/core/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isConstraintViolation } from '../database/database';
 import { DatabaseUnavailableError } from '../database/pool';
+import { createAccountDeletedError } from '../sessions';
 
 /** Also the answer for what the viewer may not see, so that the two cases are indistinguishable. */
 export function createNotFoundError(): ApiError {
@@ -11,6 +13,7 @@ function toApiError(error: Error & Partial<FastifyError>): ApiError {
   const { statusCode = 500, message } = error;
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseUnavailableError) return new ApiError('unavailable', message);
+  if (isConstraintViolation(error, 'user_not_deleted')) return createAccountDeletedError();
   if (statusCode === 413) return new ApiError('too_large', message);
   if (statusCode < 500) return new ApiError('invalid', message);
   return new ApiError('internal', 'Internal server error');

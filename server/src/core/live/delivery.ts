@@ -46,6 +46,9 @@ export async function deliverNotifications(
       })) {
         if (sessionId === notification.revokedSessionId) socket.close(CLOSE_CODES.unauthorized);
       }
+    } else if ('deletedUserId' in notification) {
+      for (const { socket } of registry.findConnections({ userIds: [notification.deletedUserId] }))
+        socket.close(CLOSE_CODES.accountDeleted);
     } else if (registry.findConnections(notification.audience).length > 0) {
       eventNotifications.push(notification);
     }

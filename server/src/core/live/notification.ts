@@ -10,6 +10,7 @@ export interface EventNotification {
 }
 
 /** What one server process tells every process, itself included. */
-export type LiveNotification = EventNotification | { userId: string; revokedSessionId: string };
+export type LiveNotification =
+  EventNotification | { userId: string; revokedSessionId: string } | { deletedUserId: string };
 
 export type PublishNotification = (notification: LiveNotification) => void;

@@ -30,6 +30,13 @@ function parseClientMessage(json: string): ClientMessage | undefined {
   }
 }
 
+function getCloseCode(authError: unknown): number {
+  if (!(authError instanceof ApiError)) return CLOSE_CODES.tryAgainLater;
+  return authError.code === 'account_deleted'
+    ? CLOSE_CODES.accountDeleted
+    : CLOSE_CODES.unauthorized;
+}
+
 /** Runs the protocol on one socket, and drops the socket if it is silent or floods. */
 export function serveSocket(
   socket: WebSocket,
@@ -67,9 +74,7 @@ export function serveSocket(
     if (message?.type === 'auth' && !hasSentToken) {
       hasSentToken = true;
       authenticateSocket(message.token).catch((error: unknown) =>
-        socket.close(
-          error instanceof ApiError ? CLOSE_CODES.unauthorized : CLOSE_CODES.tryAgainLater,
-        ),
+        socket.close(getCloseCode(error)),
       );
     } else if (message?.type === 'watch' && connection) {
       registry.setWatchedIds(connection, message.ids);

@@ -17,9 +17,21 @@ interface Requester {
   hashCode(code: string): string;
 }
 
+function hashEmail(secret: string, email: string): string {
+  return createKeyedHash(secret, 'codeEmail', email);
+}
+
+export async function deleteCodes(
+  { db }: Transaction,
+  secret: string,
+  email: string,
+): Promise<void> {
+  await db.deleteFrom('sign_in_codes').where('email_hash', '=', hashEmail(secret, email)).execute();
+}
+
 export function identifyRequester(secret: string, email: string, ipAddress: string): Requester {
   return {
-    emailHash: createKeyedHash(secret, 'codeEmail', email),
+    emailHash: hashEmail(secret, email),
     quotas: createSignInQuotas(secret, email, ipAddress),
     hashCode: (code) => createKeyedHash(secret, 'code', email, code),
   };

@@ -7,6 +7,7 @@ import { runTransaction } from '../../core/database/transaction';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
 import { createThrottle } from '../../core/throttle';
+import { takeRetainedSuspension } from '../accounts/retained-suspensions';
 import { encodeAvatar, replaceAvatar } from './avatars';
 import { findUser, getUser } from './queries';
 
@@ -18,7 +19,7 @@ function rethrowNicknameConflict(error: unknown): never {
 }
 
 export function registerProfileRoutes(context: RouteContext): void {
-  const { addRoute, db, throttles } = context;
+  const { addRoute, config, db, throttles } = context;
   const uploadThrottle = createThrottle({ maxCount: 20, windowMs: HOUR_MS });
 
   addRoute(endpoints.createProfile, async ({ input: { nickname, mbti = null }, viewer }) => {
@@ -29,6 +30,11 @@ export function registerProfileRoutes(context: RouteContext): void {
       // An identical request is a retry whose first response was lost.
       if (existingUser?.nickname === nickname && existingUser.mbti === mbti) return existingUser;
       if (existingUser) throw new ApiError('already_exists', 'The account already has a profile');
+      const suspensionReason = await takeRetainedSuspension(
+        transaction,
+        config.jwtSecret,
+        viewer.id,
+      );
       await transaction.db
         .insertInto('users')
         .values({
@@ -36,6 +42,8 @@ export function registerProfileRoutes(context: RouteContext): void {
           nickname,
           nickname_key: foldName(nickname),
           mbti,
+          status: suspensionReason ? 'suspended' : 'active',
+          suspension_reason: suspensionReason,
           age_confirmed_at: transaction.now,
           created_at: transaction.now,
         })

@@ -1,0 +1,43 @@
+/** The colours and type of LOOK.md. It is inlined, so a page needs no second request. */
+export const STYLESHEET = `
+:root {
+  color-scheme: light dark;
+  --background: #FBF7F1; --divider: #E6DDD0; --text: #26201D; --text-muted: #6B6058;
+  --accent: #BC3D2C; --on-accent: #FFFFFF;
+  --mincho: "Hiragino Mincho ProN", "Yu Mincho", "Noto Serif JP", "Noto Serif CJK JP", serif;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #161312; --divider: #38322E; --text: #F3EDE6; --text-muted: #B3A89F;
+    --accent: #FF8F7A; --on-accent: #2A0F0A;
+  }
+}
+* { box-sizing: border-box; margin: 0; }
+body {
+  max-width: 40rem; margin: auto; padding: 0 20px;
+  background: var(--background); color: var(--text); overflow-wrap: anywhere; line-break: strict;
+  font: 1rem/1.75 system-ui, "Hiragino Sans", "Noto Sans JP", "Noto Sans CJK JP", sans-serif;
+}
+a { display: inline-flex; align-items: center; min-height: 44px; color: var(--accent); text-underline-offset: 3px; }
+a:active { opacity: .6; }
+header { display: flex; justify-content: space-between; gap: 16px; padding: 12px 0; font-size: .875rem; }
+.brand { gap: 8px; color: var(--text); font: 600 1.125rem var(--mincho); text-decoration: none; }
+.brand svg { width: 28px; height: 28px; fill: var(--accent); }
+h1 { margin: 24px 0 12px; font: 600 min(1.875rem, 8.5vw)/1.4 var(--mincho); }
+h1 + p { color: var(--text-muted); }
+h2 { font: 600 1.3125rem/1.5 var(--mincho); }
+section, footer { margin-top: 32px; padding-top: 24px; border-top: 1px solid var(--divider); }
+section > * + * { margin-top: 12px; }
+ul, ol { padding-left: 1.4em; }
+li + li { margin-top: 8px; }
+li::marker { color: var(--text-muted); }
+dt { margin-top: 16px; font-weight: 700; }
+dd { color: var(--text-muted); }
+.button {
+  min-height: 50px; padding: 8px 20px; border-radius: 12px;
+  background: var(--accent); color: var(--on-accent); font-weight: 600; text-decoration: none;
+}
+nav { display: flex; flex-wrap: wrap; column-gap: 20px; padding-bottom: 48px; font-size: .8125rem; }
+nav a { color: var(--text-muted); }
+nav [aria-current] { color: var(--text); font-weight: 600; text-decoration: none; }
+`;
