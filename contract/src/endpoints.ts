@@ -3,6 +3,7 @@ import { accountEndpoints } from './features/accounts';
 import { authEndpoints } from './features/auth';
 import { blockEndpoints } from './features/blocks';
 import { experienceEndpoints } from './features/experiences';
+import { inboxEndpoints } from './features/inbox';
 import { insightEndpoints } from './features/insights';
 import { moderationEndpoints } from './features/moderation';
 import { newsEndpoints } from './features/news';
@@ -22,6 +23,7 @@ export const allEndpoints = {
   ...authEndpoints,
   ...blockEndpoints,
   ...experienceEndpoints,
+  ...inboxEndpoints,
   ...insightEndpoints,
   ...moderationEndpoints,
   ...newsEndpoints,

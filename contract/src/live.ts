@@ -32,6 +32,8 @@ export type LiveEvent =
   | { type: 'userDeleted'; userId: string }
   /** The member has blocked or unblocked `userId`, on this or another device. */
   | { type: 'blockChanged'; userId: string; isBlocked: boolean }
+  /** An entry of the member's inbox may have appeared, disappeared or been read. */
+  | { type: 'inboxChanged' }
   /** Sent to moderators only. */
   | { type: 'queueChanged' }
   | { type: 'repliesChanged'; id: string; replyVersion: number; replyCount: number }

@@ -9,6 +9,7 @@ import { readDevelopmentConfig } from './config';
 import { createDatabaseIfMissing } from './databases';
 import { printingMailer } from './mailers';
 import { createOfflineMapStyle } from './offline-map-style';
+import { printingPusher } from './printing-pusher';
 
 await runCommand(async () => {
   // Every interface, so that a phone on the same network can connect.
@@ -19,6 +20,7 @@ await runCommand(async () => {
     config,
     db: createDatabase(config),
     mailer: printingMailer,
+    pusher: printingPusher,
     clock: systemClock,
   });
   // Expo serves the app from another port, which is another origin.

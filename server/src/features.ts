@@ -7,6 +7,8 @@ import { purgeExpiredRowsJob } from './features/auth/jobs';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
 import { registerExperienceRoutes } from './features/experiences/routes';
+import { checkPushReceiptsJob, sendPushesJob } from './features/inbox/push-jobs';
+import { registerInboxRoutes } from './features/inbox/routes';
 import { registerInsightRoutes } from './features/insights/routes';
 import { refreshAppTotalsJob } from './features/insights/totals';
 import { sendDigestJob } from './features/moderation/digest';
@@ -29,6 +31,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerAuthRoutes(context);
   registerBlockRoutes(context);
   registerExperienceRoutes(context);
+  registerInboxRoutes(context);
   registerInsightRoutes(context);
   registerModerationRoutes(context);
   registerNewsRoutes(context);
@@ -46,6 +49,8 @@ export function registerFeatureRoutes(context: RouteContext): void {
 export const featureJobs: Job[] = [
   eraseReportTextsJob,
   sendDigestJob,
+  sendPushesJob,
+  checkPushReceiptsJob,
   refreshAppTotalsJob,
   importNewsJob,
   purgeExpiredRowsJob,

@@ -4,6 +4,7 @@ import { readConfig } from './core/config';
 import { createDatabase } from './core/database/database';
 import { migrateDatabase } from './core/database/migrate';
 import { createSmtpMailer } from './core/mail/smtp-mailer';
+import { createExpoPusher } from './core/push/expo-pusher';
 import { startServer } from './lifecycle';
 import { createServer } from './server';
 
@@ -14,6 +15,7 @@ await runCommand(async () => {
     config,
     db: createDatabase(config),
     mailer: createSmtpMailer(config),
+    pusher: createExpoPusher(config),
     clock: systemClock,
   });
   await startServer(server);

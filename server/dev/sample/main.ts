@@ -10,6 +10,7 @@ import type { ReachableServer } from '../api-client';
 import { readDevelopmentConfig } from '../config';
 import { createDatabaseIfMissing } from '../databases';
 import { RecordingMailer } from '../mailers';
+import { printingPusher } from '../printing-pusher';
 import { getSampleEmail, signUpMembers } from './community';
 import { SAMPLE_MODERATOR_EMAIL } from './moderation';
 import { sampleSteps } from './steps';
@@ -50,7 +51,7 @@ await runCommand(async () => {
   const db = createDatabase(config);
   const clock = new AdjustableClock();
   const mailer = new RecordingMailer();
-  const { app } = await createServer({ config, db, clock, mailer });
+  const { app } = await createServer({ config, db, clock, mailer, pusher: printingPusher });
   try {
     const url = await app.listen({ host: '127.0.0.1', port: 0 });
     await addSample(db, { url, mails: mailer.mails }, clock);

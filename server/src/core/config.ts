@@ -76,6 +76,11 @@ const settingsSchema = object({
       splitList(list).every((url) => URL.canParse(url) && parseHttpUrl(url) !== undefined),
     ),
   NEWS_KEYWORDS: string().default(DEFAULT_NEWS_KEYWORDS),
+  EXPO_ACCESS_TOKEN: string().trim(),
+  EXPO_PUSH_ORIGIN: string()
+    .trim()
+    .matches(ORIGIN_PATTERN, '${path} must be an origin such as https://exp.host')
+    .default('https://exp.host'),
 });
 
 export interface Config {
@@ -98,6 +103,8 @@ export interface Config {
   mapOrigins: string[];
   newsFeedUrls: string[];
   newsKeywords: string[];
+  expoAccessToken: string | undefined;
+  expoPushOrigin: string;
 }
 
 function validateSettings(environment: NodeJS.ProcessEnv): InferType<typeof settingsSchema> {
@@ -131,5 +138,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     mapOrigins: splitList(settings.MAP_ORIGINS),
     newsFeedUrls: splitList(settings.NEWS_FEEDS),
     newsKeywords: splitPhrases(settings.NEWS_KEYWORDS),
+    expoAccessToken: settings.EXPO_ACCESS_TOKEN,
+    expoPushOrigin: settings.EXPO_PUSH_ORIGIN,
   };
 }

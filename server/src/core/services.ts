@@ -4,12 +4,14 @@ import type { Config } from './config';
 import type { Database } from './database/database';
 import type { PublishNotification } from './live/notification';
 import type { Mailer } from './mail/mailer';
+import type { Pusher } from './push/pusher';
 
 /** What an entry point hands to the server. */
 export interface Dependencies {
   config: Config;
   db: Database;
   mailer: Mailer;
+  pusher: Pusher;
   clock: Clock;
 }
 

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { dropDatabase } from '../../dev/databases';
+import { startPushService } from './push-service';
 import { startSmtpInbox } from './smtp-inbox';
 import { createTestDatabase } from './test-database';
 
@@ -11,6 +12,7 @@ const LISTENING_PATTERN = /Server listening at (http:\/\/[\d.:]+)/;
 
 /** Runs the production build as a child process, and resolves once it listens. */
 export async function startServerProcess(settings: Record<string, string>) {
+  const pushService = await startPushService();
   const child = spawn(process.execPath, [ENTRY_PATH], {
     env: {
       ...process.env,
@@ -20,9 +22,11 @@ export async function startServerProcess(settings: Record<string, string>) {
       MAIL_FROM: 'test@atobanashi.example',
       JWT_SECRET: 'test-secret-of-at-least-32-characters',
       TRUST_PROXY: '127.0.0.1',
+      EXPO_PUSH_ORIGIN: pushService.origin,
       ...settings,
     },
   });
+  child.once('close', pushService.close);
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
   const logLines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {

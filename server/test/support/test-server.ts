@@ -3,6 +3,7 @@ import { AdjustableClock } from '../../dev/adjustable-clock';
 import { readDevelopmentConfig } from '../../dev/config';
 import { dropDatabase } from '../../dev/databases';
 import { RecordingMailer } from '../../dev/mailers';
+import { printingPusher } from '../../dev/printing-pusher';
 import { createDatabase } from '../../src/core/database/database';
 import type { Dependencies } from '../../src/core/services';
 import { createServer } from '../../src/server';
@@ -26,7 +27,14 @@ export async function startTestServer({ settings, dependencies }: TestServerOpti
   const db = createDatabase(config);
   const clock = new AdjustableClock();
   const mailer = new RecordingMailer();
-  const { app, services } = await createServer({ config, db, clock, mailer, ...dependencies });
+  const { app, services } = await createServer({
+    config,
+    db,
+    clock,
+    mailer,
+    pusher: printingPusher,
+    ...dependencies,
+  });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   afterEach(async () => {

@@ -5,6 +5,7 @@ import { isConstraintViolation } from '../database/database';
 import { runTransaction, type Transaction } from '../database/transaction';
 import { createNotFoundError } from '../http/errors';
 import type { RouteContext } from '../http/router';
+import { INSERT_REPLY_ENTRY, notifyInboxChanged } from '../inbox';
 import { findFlagReasons, flagContent } from '../moderation/flags';
 import { notifyRepliesChanged, type ThreadRow } from './events';
 import { findIdempotentContentId, toIdempotencyColumns, type CreateRequest } from './idempotency';
@@ -35,21 +36,24 @@ async function insertChild(
   };
   // One statement, so that the counter and the row commit together in one round trip. The parent is
   // locked before the id is drawn, so the ids of a thread ascend in commit order.
-  const { rows } = await sql<ThreadRow & { child_id: string }>`
+  const { rows } = await sql<ThreadRow & { child_id: string; recipient_id: string | null }>`
     WITH parent AS (
       UPDATE content SET reply_count = reply_count + 1, reply_version = reply_version + 1
       WHERE id = ${child.parentId} AND kind = ANY(${child.parentKinds}) AND ${isOpenTo(authorId)}
-      RETURNING id, reply_count, reply_version
+      RETURNING id, kind, author_id, reply_count, reply_version
     ), child AS (
       INSERT INTO content (${sql.join(Object.keys(columns).map((name) => sql.id(name)))})
       SELECT ${sql.join(Object.values(columns))} FROM parent
-      RETURNING id
-    )
-    SELECT parent.*, child.id AS child_id FROM parent, child
+      RETURNING id, kind, author_id, created_at
+    ), inbox_entry AS (${INSERT_REPLY_ENTRY})
+    SELECT parent.id, reply_count, reply_version, child.id AS child_id,
+      (SELECT recipient_id FROM inbox_entry)
+    FROM parent, child
   `.execute(transaction.db);
   const [thread] = rows;
   if (!thread) throw createNotFoundError();
   notifyRepliesChanged(transaction, thread, authorId);
+  if (thread.recipient_id) notifyInboxChanged(transaction, thread.recipient_id);
   return thread.child_id;
 }
 

@@ -1,4 +1,5 @@
 import type { Transaction } from '../database/transaction';
+import { replaceHelpfulEntry } from '../inbox';
 import { notifyContentChanged } from './events';
 import type { LockedContent } from './ownership';
 
@@ -15,6 +16,7 @@ export async function setHelpfulMark(
     .where('helpful_reply_id', 'is distinct from', replyId)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) return;
+  await replaceHelpfulEntry(transaction, questionId, replyId);
   const question = await transaction.db
     .updateTable('content')
     .set((eb) => ({ version: eb('version', '+', 1) }))

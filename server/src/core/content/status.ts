@@ -1,5 +1,6 @@
 import type { ContentKind, ContentStatus } from '@atobanashi/contract/core/content';
 import { runTransaction, type Transaction } from '../database/transaction';
+import { notifyAffectedInboxes } from '../inbox';
 import type { Services } from '../services';
 import { notifyContentChanged, notifyRepliesChanged } from './events';
 import { clearHelpfulMark } from './helpful-mark';
@@ -59,6 +60,7 @@ export async function changeContentStatus(
   if (content.parent_id !== null) await updateParentThread(transaction, content, status);
   if (content.kind === 'reply' && status !== 'visible')
     await clearHelpfulMark(transaction, content);
+  await notifyAffectedInboxes(transaction, content);
   notifyContentChanged(
     transaction,
     status === 'visible' ? 'contentChanged' : 'contentRemoved',

@@ -1,6 +1,19 @@
 import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
+import type { InboxKind } from '@atobanashi/contract/features/inbox';
 import type { LogAction, LogTargetType } from '@atobanashi/contract/features/moderation';
 import type { Transaction } from '../database/transaction';
+import { addInboxEntry } from '../inbox';
+
+/** The actions that the affected user is told of. */
+const INBOX_KIND_BY_ACTION: Partial<Record<LogAction, InboxKind>> = {
+  autoHide: 'autoHidden',
+  hide: 'hidden',
+  restore: 'restored',
+  suspend: 'suspended',
+  unsuspend: 'unsuspended',
+  resetNickname: 'nicknameReset',
+  resetAvatar: 'avatarReset',
+};
 
 interface NewLogEntry {
   /** Null for an automatic hide and for the server command. */
@@ -16,10 +29,10 @@ interface NewLogEntry {
 
 /** The one way to write the moderation log. Call it only for an action that changed something. */
 export async function recordModerationAction(
-  { db, now }: Pick<Transaction, 'db' | 'now'>,
+  transaction: Transaction,
   entry: NewLogEntry,
 ): Promise<void> {
-  await db
+  await transaction.db
     .insertInto('moderation_log')
     .values({
       moderator_id: entry.moderatorId,
@@ -28,7 +41,13 @@ export async function recordModerationAction(
       target_id: entry.targetId,
       affected_user_id: entry.affectedUserId ?? null,
       reason: entry.reason ?? null,
-      created_at: now,
+      created_at: transaction.now,
     })
     .execute();
+
+  const kind = INBOX_KIND_BY_ACTION[entry.action];
+  const recipientId = entry.affectedUserId;
+  if (!kind || !recipientId || recipientId === entry.moderatorId) return;
+  const contentId = entry.targetType === 'user' ? null : entry.targetId;
+  await addInboxEntry(transaction, { recipientId, kind, contentId, reason: entry.reason });
 }

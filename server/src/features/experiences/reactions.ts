@@ -5,6 +5,7 @@ import {
 } from '@atobanashi/contract/features/experiences';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import { isOpenTo } from '../../core/content/visibility';
+import { notifyInboxChanged } from '../../core/inbox';
 import type { Services } from '../../core/services';
 
 export const REACTION_COLUMNS = [
@@ -43,14 +44,15 @@ export function toReactionState(row: ReactionRow): ReactionState {
 }
 
 /**
- * Writes a reaction and its counter in one statement. Returns undefined if nothing changed, because
- * the reaction already had that state or the experience is not open to the viewer.
+ * Writes a reaction, its counter and its inbox entry in one statement. Returns undefined if nothing
+ * changed: the reaction already had that state or the experience is not open to the viewer.
  */
 export async function writeReaction(
-  { db, clock }: Services,
+  services: Services,
   viewerId: string,
   { experienceId, kind, on }: { experienceId: string; kind: ReactionKind; on: boolean },
 ): Promise<ReactionState | undefined> {
+  const { db, clock } = services;
   const change = on
     ? sql`INSERT INTO reactions (experience_id, user_id, kind, created_at)
           SELECT id, ${viewerId}, ${kind}, ${clock.now()} FROM target ON CONFLICT DO NOTHING`
@@ -58,19 +60,21 @@ export async function writeReaction(
           WHERE experience_id = target.id AND user_id = ${viewerId} AND kind = ${kind}`;
   const counter = sql.id(`${kind}_count`);
   // The experience is locked before the reaction, in the same order as by a deletion's cascade.
-  const { rows } = await sql<ReactionRow>`
+  const { rows } = await sql<ReactionRow & { author_id: string; has_inbox_changed: boolean }>`
     WITH target AS (
-      SELECT id FROM experiences JOIN content USING (id)
+      SELECT id, author_id FROM experiences JOIN content USING (id)
       WHERE id = ${experienceId} AND ${isOpenTo(viewerId)}
       FOR NO KEY UPDATE OF experiences
-    ), changed AS (${change} RETURNING experience_id)
+    ), changed AS (${change} RETURNING reactions AS reaction)
     UPDATE experiences
     SET ${counter} = ${counter} + ${on ? 1 : -1}, reaction_version = reaction_version + 1
-    FROM changed WHERE experiences.id = changed.experience_id
-    RETURNING ${sql.join(REACTION_COLUMNS.map((name) => sql.id(name)))}, ${selectMyReactions(viewerId)}
+    FROM target, changed WHERE experiences.id = target.id
+    RETURNING ${sql.join(REACTION_COLUMNS.map((name) => sql.id(name)))}, ${selectMyReactions(viewerId)},
+      author_id, update_reaction_entry(reaction, ${on}, author_id) AS has_inbox_changed
   `.execute(db);
   const [row] = rows;
   if (!row) return undefined;
+  if (row.has_inbox_changed) notifyInboxChanged(services, row.author_id);
   // A statement does not see its own writes, so `my_reactions` is the state before the change.
   const myReactions = REACTION_KINDS.filter((other) =>
     other === kind ? on : row.my_reactions.includes(other),

@@ -92,7 +92,7 @@ export async function applyDecision(
     status !== undefined && (await closeReports(transaction, { targetId, status, moderatorId }));
   if (!hasChangedTarget && !hasClosedReports) return;
 
-  const namesRule = action === 'hide' || action === 'suspend';
+  const namesRule = ['hide', 'suspend', 'resetNickname', 'resetAvatar'].includes(action);
   await recordModerationAction(transaction, { ...request, reason: namesRule ? reason : undefined });
   // Each change of visibility has an entry of its own, because authors are never told of a dismissal.
   if (action === 'dismiss' && hasChangedTarget)

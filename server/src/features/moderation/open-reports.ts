@@ -1,6 +1,7 @@
 import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
 import { sql } from 'kysely';
 import type { Transaction } from '../../core/database/transaction';
+import { addInboxEntry } from '../../core/inbox';
 import { notifyQueueChanged } from '../../core/moderation/review-queue';
 
 export const AUTO_HIDE_REPORT_COUNT = 3;
@@ -81,8 +82,12 @@ export async function closeReports(
     .where('target_id', '=', targetId)
     .where('status', '=', 'open');
   if (reporterId !== undefined) update = update.where('reporter_id', '=', reporterId);
-  const { numUpdatedRows } = await update.executeTakeFirst();
-  if (numUpdatedRows === 0n) return false;
+  const closedReports = await update.returning('reporter_id').execute();
+  if (closedReports.length === 0) return false;
+  for (const { reporter_id: recipientId } of closedReports) {
+    if (recipientId !== null && recipientId !== moderatorId)
+      await addInboxEntry(transaction, { recipientId, kind: 'reportReviewed' });
+  }
   await updateQueueRow(transaction, targetId);
   await notifyQueueChanged(transaction);
   return true;
