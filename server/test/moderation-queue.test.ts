@@ -6,7 +6,7 @@ import { HOUR_MS } from '../src/core/clock';
 import { sendDigestJob } from '../src/features/moderation/digest';
 import { createMember, createModerator, postExperience, postReply } from './support/fixtures';
 import { connectLive } from './support/live-client';
-import { ABUSIVE_TEXT, addReports, applyAction, getQueue, toTargetKey } from './support/moderation';
+import { ABUSIVE_TEXT, addReports, getQueue, toTargetKey } from './support/moderation';
 import { startTestServer } from './support/test-server';
 
 const server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } });

@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { expect, test } from 'vitest';
 import { createMember, createModerator } from './support/fixtures';
 import { connectLive } from './support/live-client';
