@@ -15,8 +15,9 @@ CREATE TABLE spots (
   like_version integer NOT NULL DEFAULT 0
 );
 -- A box with few spots is read by position and sorted. One with many is read in order of rank.
-CREATE INDEX spots_position_index ON spots (lat, lng);
-CREATE INDEX spots_rank_index ON spots (featured, like_count, id, lat, lng, category);
+CREATE INDEX spots_position_index ON spots USING gist (point(lng, lat))
+  INCLUDE (lat, lng, category, featured, like_count, id);
+CREATE INDEX spots_rank_index ON spots (featured, like_count, id) INCLUDE (lat, lng, category);
 
 CREATE TABLE spot_likes (
   spot_id bigint NOT NULL REFERENCES spots ON DELETE CASCADE,

@@ -96,8 +96,6 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
           <Stack.Screen name="CompareApps" component={CompareAppsScreen} />
           <Stack.Screen name="DateSafety" component={DateSafetyScreen} />
           <Stack.Screen name="NewSpot" component={NewSpotScreen} />
-          <Stack.Screen name="ManageSpots" component={SpotListScreen} />
-          <Stack.Screen name="EditSpot" component={EditSpotScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Rules" component={RulesScreen} />
@@ -109,6 +107,8 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
         <>
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="ManageSpots" component={SpotListScreen} />
+          <Stack.Screen name="EditSpot" component={EditSpotScreen} />
           <Stack.Screen name="NewsEditor" component={NewsEditorScreen} />
           <Stack.Screen name="NewsForm" component={NewsFormScreen} />
           <Stack.Screen name="GenreList" component={GenreListScreen} />

@@ -19,7 +19,7 @@ export const SPOT_ADDRESS_LIMIT: TextLimit = { min: 0, max: 120 };
 export const SPOT_COMMENT_LIMIT: TextLimit = { min: 1, max: 300, isMultiline: true };
 export const OPTIONAL_SPOT_COMMENT_LIMIT: TextLimit = { ...SPOT_COMMENT_LIMIT, min: 0 };
 
-export const MAX_VIEWPORT_SPOTS = 200;
+export const MAX_VIEWPORT_SPOTS = 100;
 export const DUPLICATE_RADIUS_METERS = 30;
 
 type NamedLocation = Coordinates & { name: string };

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -26,6 +27,12 @@ export function EditorLinks(): ReactNode {
           label={t`Edit topics`}
           hasChevron
           onPress={() => navigation.navigate('GenreList')}
+        />
+        <MenuRow
+          icon={MapPin}
+          label={t`Edit spots`}
+          hasChevron
+          onPress={() => navigation.navigate('ManageSpots')}
         />
         <MenuRow
           icon={ScrollText}

@@ -1,5 +1,6 @@
+import type { Author, Content } from '@atobanashi/contract/core/content';
 import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
-import type { ModerationTarget } from '@atobanashi/contract/features/moderation';
+import type { TargetKey } from '@atobanashi/contract/features/reports';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
@@ -15,7 +16,7 @@ import { useDecision } from './use-decision';
 
 interface SanctionSheetProps {
   action: 'hide' | 'suspend';
-  targets: ModerationTarget[];
+  targets: (TargetKey & { content: Content | null; user: Author | null })[];
   /** With reports, the rule defaults to each target's most reported one. */
   hasReports: boolean;
 }

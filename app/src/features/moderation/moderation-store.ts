@@ -6,6 +6,7 @@ import {
   type QueueItem,
 } from '@atobanashi/contract/features/moderation';
 import type { TargetKey } from '@atobanashi/contract/features/reports';
+import { spotEndpoints } from '@atobanashi/contract/features/spots';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { Account } from '../../core/account';
 import { getQueryKey, invalidateEndpoints } from '../../core/data/query-client';
@@ -71,5 +72,7 @@ export class ModerationStore {
     this.refetchTask.cancel();
     const { listQueue, countQueue, getTarget, listReports, listLog } = endpoints;
     invalidateEndpoints(this.account, [listQueue, countQueue, getTarget, listReports, listLog]);
+    const { listSpots, listSpotsForModeration, getSpotForModeration } = spotEndpoints;
+    invalidateEndpoints(this.account, [listSpots, listSpotsForModeration, getSpotForModeration]);
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '@atobanashi/contract/features/spots';
 import { acquireLock } from '../../core/database/database';
 import type { Transaction } from '../../core/database/transaction';
+import { isInBox } from './ranked-queries';
 
 /**
  * Refuses `spot` if another spot has its name and location. Hidden spots count, so that one cannot
@@ -19,12 +20,10 @@ export async function assertNoDuplicateSpot(
 ): Promise<void> {
   const nameKey = foldName(spot.name);
   await acquireLock(db, `spot-name:${nameKey}`);
-  const [, south, , north] = getBoundingBox(spot, DUPLICATE_RADIUS_METERS);
   const candidates = await db
     .selectFrom('spots')
     .select(['lat', 'lng'])
-    .where('lat', '>=', south)
-    .where('lat', '<=', north)
+    .where(isInBox(getBoundingBox(spot, DUPLICATE_RADIUS_METERS)))
     .where('name_key', '=', nameKey)
     .where('id', '<>', spot.id)
     .execute();

@@ -13,7 +13,8 @@ import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
 import { recordModerationAction } from '../../core/moderation/log';
 import { assertNoDuplicateSpot } from './duplicates';
-import { hasNameContaining, joinSpots, toSpot, toSpotColumns, type SpotQuery } from './queries';
+import { joinSpots, toSpot, toSpotColumns, type SpotQuery } from './queries';
+import { hasNameContaining } from './ranked-queries';
 
 const DETAIL_FIELDS = ['name', 'category', 'lat', 'lng', 'address'] as const;
 

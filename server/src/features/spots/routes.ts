@@ -10,7 +10,8 @@ import { deleteOwnSpot } from './deletion';
 import { assertNoDuplicateSpot } from './duplicates';
 import { registerSpotEditorRoutes } from './editor-routes';
 import { setSpotLike } from './likes';
-import { getSpot, listSpotsInBox, searchSpots, toSpotColumns } from './queries';
+import { getSpot, toSpotColumns } from './queries';
+import { listSpotsInBox, searchSpots } from './ranked-queries';
 
 export function registerSpotRoutes(context: RouteContext): void {
   const { addRoute, db, throttles } = context;

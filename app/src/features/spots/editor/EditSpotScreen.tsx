@@ -17,10 +17,10 @@ import { Checkbox } from '../../../ui/form/Checkbox';
 import { PostFormScreen } from '../../../ui/form/PostFormScreen';
 import { Notice } from '../../../ui/Notice';
 import { useToast } from '../../../ui/Toast';
+import { ModerationStore } from '../../moderation/moderation-store';
 import { PinPicker } from '../form/PinPicker';
 import { SpotFields, useSpotFieldLabels } from '../form/SpotFields';
 import { getSpotCamera } from '../map/place-camera';
-import { refetchSpots } from './refetch-spots';
 import { SpotVisibilityButton } from './SpotVisibilityButton';
 
 export function EditSpotScreen({ route }: ScreenProps<'EditSpot'>): ReactNode {
@@ -50,7 +50,7 @@ function SpotEditor({ spot }: { spot: Spot }): ReactNode {
     defaultValues: spotCorrectionSchema.cast(spot, { stripUnknown: true }),
     async sendValues(values) {
       await account.callApi(spotEndpoints.correctSpot, { id: spot.id, ...values });
-      refetchSpots(account);
+      account.getStore(ModerationStore).refetchQueries();
     },
     onSent() {
       navigation.goBack();

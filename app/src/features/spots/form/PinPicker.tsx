@@ -18,6 +18,8 @@ import { SpotMap } from '../map/SpotMap';
 import { useMapAvailability } from '../map/use-map-availability';
 import type { Place } from '../places/place';
 
+// From further out, one point on the screen covers more than about 10 m.
+const MIN_PIN_ZOOM = 12.5;
 const PIN_SIZE = 48;
 // The icon's tip is 10 of its 24 units below its centre.
 const PIN_TIP_OFFSET = (PIN_SIZE * 10) / 24;
@@ -39,6 +41,7 @@ export const PinPicker = observer(function PinPicker({
   const [camera, setCamera] = useState(initialCamera);
   const [place, setPlace] = useState<Place>();
   const { isMapAvailable, unavailableNotice, reportFailure } = useMapAvailability();
+  const isPrecise = camera.zoom >= MIN_PIN_ZOOM;
 
   function selectPlace(selectedPlace: Place): void {
     setPlace(selectedPlace);
@@ -70,14 +73,16 @@ export const PinPicker = observer(function PinPicker({
           )}
         </Column>
         <Column gap="sm" style={styles.controls}>
-          {isMapAvailable && (
+          {(isMapAvailable || !isPrecise) && (
             <Text variant="caption" color="textMuted" isCentered>
-              {t`Move the map until the pin is on the spot.`}
+              {isPrecise
+                ? t`Move the map until the pin is on the spot.`
+                : t`Zoom in, or search for a nearby station.`}
             </Text>
           )}
           <Button
             label={t`Use this location`}
-            isDisabled={!isMapAvailable && !place}
+            isDisabled={!isPrecise || (!isMapAvailable && !place)}
             onPress={() => onConfirm({ lat: camera.lat, lng: wrapLongitude(camera.lng) }, place)}
           />
         </Column>

@@ -1,5 +1,5 @@
 import type { Spot } from '@atobanashi/contract/features/spots';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
@@ -21,7 +21,7 @@ export function SpotPin({ spot, showsName }: { spot: Spot; showsName: boolean })
       </View>
       {spot.featured && (
         <View style={styles.featured}>
-          <Icon icon={Sparkles} size={11} color="onAccent" fill="onAccent" />
+          <Icon icon={Crown} size={11} color="onAccent" fill="onAccent" />
         </View>
       )}
       {showsName && (

@@ -1,6 +1,6 @@
 import { spotEndpoints } from '@atobanashi/contract/features/spots';
 import { useLingui } from '@lingui/react/macro';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type FetchQueryOptions } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CallApi } from '../../../core/api';
 import { useAccount } from '../../../core/context';
+import { getQueryKey } from '../../../core/data/query-client';
 import { useDebouncedValue } from '../../../core/use-debounced-value';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -50,11 +51,18 @@ interface PlaceResultsProps {
 
 export function PlaceResults({ query, onSelect, onClose }: PlaceResultsProps): ReactNode {
   const { t } = useLingui();
-  const { callApi } = useAccount();
+  const { callApi, queryClient } = useAccount();
   const debouncedQuery = useDebouncedValue(query, DEBOUNCE_MS);
-  const geocoder = createGeocoder((text) => searchSpots(callApi, text));
+  const getSpotQuery = (q: string): FetchQueryOptions<Place[]> => ({
+    queryKey: getQueryKey(spotEndpoints.searchSpots, { q }),
+    queryFn: () => searchSpots(callApi, q),
+    gcTime: 0,
+  });
+  const geocoder = createGeocoder((text) => queryClient.fetchQuery(getSpotQuery(text)));
+  // The geocoder does not wait for a slow server, so it runs again once the spots have arrived.
+  const { isSuccess: areSpotsLoaded } = useQuery(getSpotQuery(debouncedQuery));
   const places = useQuery({
-    queryKey: ['places', debouncedQuery],
+    queryKey: ['places', debouncedQuery, areSpotsLoaded],
     queryFn: () => geocoder.search(debouncedQuery),
     gcTime: 0,
     placeholderData: keepPreviousData,
