@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import type { MemberClient } from '../server/dev/api-client';
 import { createMember, createModerator } from '../server/test/support/fixtures';
@@ -17,7 +18,8 @@ async function createGenre(moderator: MemberClient, texts: string[]) {
     nameEn: '',
     icon: 'leaf',
   });
-  const genreId = genres.at(-1)!.id;
+  const genreId = genres.at(-1)?.id;
+  assert(genreId);
   for (const text of texts)
     await moderator.callApi(api.createTalkTopic, { genreId, text, textEn: '' });
   return genreId;
@@ -25,6 +27,12 @@ async function createGenre(moderator: MemberClient, texts: string[]) {
 
 function getTopic(app: AppDriver) {
   return app.entries.getByRole('heading');
+}
+
+async function getTopicBox(app: AppDriver) {
+  const box = await getTopic(app).boundingBox();
+  assert(box);
+  return box;
 }
 
 async function openDeck(app: AppDriver, name: string | RegExp = /^(趣味|Hobbies)$/) {
@@ -35,7 +43,7 @@ async function openDeck(app: AppDriver, name: string | RegExp = /^(趣味|Hobbie
 
 /** Drags the topic by `distance` pixels with touch events. Returns a function that lifts the finger. */
 async function dragCard(app: AppDriver, distance: number) {
-  const box = (await getTopic(app).boundingBox())!;
+  const box = await getTopicBox(app);
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const session = await app.page.context().newCDPSession(app.page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
@@ -81,11 +89,11 @@ test.describe('a deck of three topics', () => {
   });
 
   test('the card follows the finger', async ({ app }) => {
-    const startX = (await getTopic(app).boundingBox())!.x;
+    const startX = (await getTopicBox(app)).x;
 
     await dragCard(app, -120);
 
-    await expect.poll(async () => (await getTopic(app).boundingBox())!.x).toBeLessThan(startX - 70);
+    await expect.poll(async () => (await getTopicBox(app)).x).toBeLessThan(startX - 70);
   });
 
   test('a left swipe shows the next topic and a right swipe the previous one', async ({ app }) => {

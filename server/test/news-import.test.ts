@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, assert, expect, test } from 'vitest';
 import { readDevelopmentConfig } from '../dev/config';
 import { fetchFeed } from '../src/features/news/fetch-feed';
 import { importNewsJob } from '../src/features/news/jobs';
@@ -158,9 +158,10 @@ test('an item whose link changes is recognised by its guid', async () => {
 test('a discarded draft is not imported again', async () => {
   const moderator = await createModerator(server);
   feeds.setResponse('/first', createRss({}));
-  const { drafts } = await runImport();
+  const [draft] = (await runImport()).drafts;
+  assert(draft);
 
-  await moderator.callApi(api.deleteNews, { id: drafts[0]!.id });
+  await moderator.callApi(api.deleteNews, { id: draft.id });
 
   expect((await runImport()).drafts).toEqual([]);
 });

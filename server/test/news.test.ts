@@ -38,7 +38,9 @@ test('pages through 25 items that have one date', async () => {
   );
 
   const firstPage = await moderator.callApi(api.listNews);
-  const secondPage = await moderator.callApi(api.listNews, { cursor: firstPage.nextCursor! });
+  const secondPage = await moderator.callApi(api.listNews, {
+    cursor: firstPage.nextCursor ?? undefined,
+  });
 
   expect([...getIds(firstPage), ...getIds(secondPage)].sort()).toEqual(getIds({ items }).sort());
 });

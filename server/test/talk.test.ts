@@ -5,7 +5,7 @@ import {
   topicInputSchema,
   type TalkLibrary,
 } from '@atobanashi/contract/features/talk';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, assert, expect, test } from 'vitest';
 import { createMember, createModerator } from './support/fixtures';
 import { startTestServer } from './support/test-server';
 
@@ -19,11 +19,15 @@ afterEach(async () => {
 async function createGenre(texts: string[] = [], name = '音楽') {
   const moderator = await createModerator(server);
   let library = await moderator.callApi(api.createTalkGenre, { name, nameEn: '', icon: 'music' });
-  const genreId = library.genres.at(-1)!.id;
+  const genreId = library.genres.at(-1)?.id;
+  assert(genreId);
   for (const text of texts)
     library = await moderator.callApi(api.createTalkTopic, { genreId, text, textEn: '' });
-  const getTopicId = (text: string) =>
-    getGenreTopics(library, genreId).find((topic) => topic.text === text)!.id;
+  const getTopicId = (text: string) => {
+    const id = getGenreTopics(library, genreId).find((topic) => topic.text === text)?.id;
+    assert(id);
+    return id;
+  };
   return { moderator, genreId, getTopicId };
 }
 

@@ -24,7 +24,7 @@ export function createRss(...items: RssItem[]) {
 export async function startFeedServer() {
   const handlers = new Map<string, RequestListener>();
   const server = createServer((request, response) => {
-    const handler = handlers.get(request.url!);
+    const handler = handlers.get(request.url ?? '');
     if (handler) handler(request, response);
     else response.end(createRss());
   });

@@ -67,7 +67,11 @@ export function DeckView({ library, deck, onChange }: DeckViewProps): ReactNode 
     <GestureHandlerRootView style={styles.container}>
       <View aria-live="polite" style={styles.stack}>
         {CARD_BACK_ANGLES.map((rotate) => (
-          <CardSurface key={rotate} style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
+          <CardSurface
+            key={rotate}
+            isFramed
+            style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}
+          >
             <GenrePattern icon={genre.icon} />
           </CardSurface>
         ))}
@@ -88,7 +92,7 @@ export function DeckView({ library, deck, onChange }: DeckViewProps): ReactNode 
         <Text variant="caption" color="textMuted" isCentered>
           {`${deck.index + 1} / ${deck.topicIds.length}`}
         </Text>
-        <Row gap="lg">
+        <Row gap="sm">
           <IconButton
             icon={ArrowLeft}
             label={t`Previous topic`}

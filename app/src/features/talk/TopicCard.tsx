@@ -45,7 +45,7 @@ export const TopicCard = observer(function TopicCard({
   }
 
   return (
-    <CardSurface role="article">
+    <CardSurface isFramed role="article">
       <GenreHeader icon={icon} />
       <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.body}>
         <Text role="heading" aria-level={2} variant="title" isCentered style={styles.topic}>
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
   body: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xl,
+    paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.lg,
   },
   topic: {
@@ -95,8 +95,8 @@ const useStyles = createThemedStyles((colors) => ({
     ...Platform.select({ web: { wordBreak: 'auto-phrase', textWrap: 'balance' } }),
   },
   footer: {
-    marginHorizontal: SPACE.page,
-    paddingVertical: SPACE.xs,
+    marginHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

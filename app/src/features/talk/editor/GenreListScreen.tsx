@@ -1,4 +1,4 @@
-import { talkEndpoints } from '@atobanashi/contract/features/talk';
+import { MAX_GENRE_COUNT, talkEndpoints } from '@atobanashi/contract/features/talk';
 import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -16,6 +16,7 @@ export function GenreListScreen({ navigation }: ScreenProps<'GenreList'>): React
   const query = useTalkLibrary();
   const editLibrary = useEditLibrary();
   if (!query.data) return <PostPlaceholder title={t`Edit topics`} query={query} />;
+  const isFull = query.data.genres.length >= MAX_GENRE_COUNT;
   return (
     <Screen title={t`Edit topics`} maxWidth={WIDE_COLUMN_WIDTH}>
       <OrderedList
@@ -24,7 +25,11 @@ export function GenreListScreen({ navigation }: ScreenProps<'GenreList'>): React
           text: genre.name,
           textEn: genre.nameEn,
         }))}
-        hint={t`Open a genre to edit it and its topics.`}
+        hint={
+          isFull
+            ? t`The limit of ${MAX_GENRE_COUNT} genres is reached. Delete one to add another.`
+            : t`Open a genre to edit it and its topics.`
+        }
         onOpen={(genreId) => navigation.navigate('TopicList', { genreId })}
         onMove={(move) => editLibrary(talkEndpoints.updateTalkGenre, move)}
       />
@@ -32,6 +37,7 @@ export function GenreListScreen({ navigation }: ScreenProps<'GenreList'>): React
         icon={Plus}
         label={t`Add a genre`}
         variant="floating"
+        isDisabled={isFull}
         onPress={() => navigation.navigate('GenreForm')}
       />
     </Screen>

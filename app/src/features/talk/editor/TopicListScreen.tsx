@@ -1,4 +1,4 @@
-import { getGenreTopics, talkEndpoints } from '@atobanashi/contract/features/talk';
+import { getGenreTopics, MAX_TOPIC_COUNT, talkEndpoints } from '@atobanashi/contract/features/talk';
 import { useLingui } from '@lingui/react/macro';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,6 +20,7 @@ export function TopicListScreen({ navigation, route }: ScreenProps<'TopicList'>)
   const editLibrary = useEditLibrary();
   const genre = query.data?.genres.find(({ id }) => id === genreId);
   if (!query.data || !genre) return <PostPlaceholder title={t`Edit topics`} query={query} />;
+  const isFull = query.data.topics.length >= MAX_TOPIC_COUNT;
   return (
     <Screen
       title={getGenreName(genre, i18n.locale)}
@@ -34,7 +35,11 @@ export function TopicListScreen({ navigation, route }: ScreenProps<'TopicList'>)
     >
       <OrderedList
         items={getGenreTopics(query.data, genreId)}
-        hint={t`Keep light topics at the top and deep ones at the bottom.`}
+        hint={
+          isFull
+            ? t`The limit of ${MAX_TOPIC_COUNT} topics in all is reached. Delete one to add another.`
+            : t`Keep light topics at the top and deep ones at the bottom.`
+        }
         onOpen={(id) => navigation.navigate('TopicForm', { genreId, id })}
         onMove={(move) => editLibrary(talkEndpoints.updateTalkTopic, move)}
       />
@@ -42,6 +47,7 @@ export function TopicListScreen({ navigation, route }: ScreenProps<'TopicList'>)
         icon={Plus}
         label={t`Add a topic`}
         variant="floating"
+        isDisabled={isFull}
         onPress={() => navigation.navigate('TopicForm', { genreId })}
       />
     </Screen>
