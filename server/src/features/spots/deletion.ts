@@ -13,9 +13,9 @@ async function removeAttribution(transaction: Transaction, spotId: string): Prom
       version: eb('version', '+', 1),
     }))
     .where('id', '=', spotId)
-    .returning(['id', 'version', 'author_id'])
+    .returning(['id', 'version', 'author_id', 'status'])
     .executeTakeFirstOrThrow();
-  notifyContentChanged(transaction, 'contentChanged', changed);
+  if (changed.status === 'visible') notifyContentChanged(transaction, 'contentChanged', changed);
 }
 
 /**
