@@ -8,7 +8,7 @@ import {
 import { createMember, EXPERIENCE_INPUT, postExperience } from '../server/test/support/fixtures';
 import type { AppDriver } from './support/app-driver';
 import { scrollToEntry } from './support/flows';
-import { blockLiveSocket } from './support/network-faults';
+import { blockLiveSocket, interceptLiveSocket } from './support/network-faults';
 import { expect, test } from './support/test';
 import { pullDown } from './support/touch-input';
 
@@ -23,13 +23,11 @@ async function chooseFilter(app: AppDriver, label: string, option: RegExp) {
 
 /** Opens Home, and resolves after the refetch that follows the live connection. */
 async function openLiveFeed(app: AppDriver) {
-  let responseCount = 0;
-  await Promise.all([
-    app.page.waitForResponse(
-      (response) => response.url().endsWith('/experiences') && ++responseCount === 2,
-    ),
-    app.openAs(reader),
-  ]);
+  const feedUrl = `${app.serverUrl}/experiences`;
+  const socket = await interceptLiveSocket(app.page);
+  socket.holdMessages();
+  await Promise.all([app.page.waitForResponse(feedUrl), app.openAs(reader)]);
+  await Promise.all([app.page.waitForResponse(feedUrl), socket.releaseMessages()]);
 }
 
 test.beforeEach(async ({ server }) => {
