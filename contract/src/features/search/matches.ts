@@ -20,9 +20,18 @@ export function splitSearchTerms(query: string): string[] {
   return [...new Set(foldText(query).match(/\S+/g))];
 }
 
+// Folding dominates the cost of a snippet. Caching single code units alone bounds the map's size.
+const foldedTextByCodeUnit = new Map<string, string>();
+
+function foldGrapheme(grapheme: string): string {
+  const foldedText = foldedTextByCodeUnit.get(grapheme) ?? foldText(grapheme);
+  if (grapheme.length === 1) foldedTextByCodeUnit.set(grapheme, foldedText);
+  return foldedText;
+}
+
 /** Returns the ranges of each term's matches. Folding may change lengths, as from ﾃﾞ to で. */
 function findMatchesByTerm(graphemes: string[], terms: string[]): Range[][] {
-  const foldedGraphemes = graphemes.map(foldText);
+  const foldedGraphemes = graphemes.map(foldGrapheme);
   const foldedText = foldedGraphemes.join('');
   const graphemeIndexByOffset: number[] = [];
   foldedGraphemes.forEach(({ length }, index) => {

@@ -9,7 +9,8 @@ import { selectExperiences, toExperience } from '../experiences/queries';
 import { selectQuestions, toQuestion } from '../questions/queries';
 
 const RECENT_DOCUMENT_COUNT = 10_000;
-const INDEX_SEARCH_TIMEOUT_MS = 950;
+// Several times the slowest search, because the app retries a timeout, which adds to the load.
+const INDEX_SEARCH_TIMEOUT_MS = 3000;
 
 interface Search {
   viewerId: string;
