@@ -8,11 +8,13 @@ import { fetchPage, MAX_BIGINT } from '../../core/database/paging';
 import { toQuestion, type QuestionQuery, type QuestionRow } from './queries';
 
 const UNANSWERED_CURSOR_PATTERN = /^(\d{1,18})-([01])-(\d{1,18})$/;
+// Bounds the cost of a very old cursor, which sorts by the state this many changes ago instead.
+const MAX_TRACKED_CHANGES = 5000;
 
 interface UnansweredCursor {
   /** The latest row of `question_state_changes` when the first page was read. */
   changeId: string;
-  /** With `id`, the sort key of the previous page's last question. */
+  /** With `id`, the sort key of the page's first question. */
   wasUnanswered: boolean;
   id: string;
 }
@@ -47,14 +49,17 @@ async function createInitialCursor(db: Database): Promise<UnansweredCursor> {
   return { changeId, wasUnanswered: true, id: MAX_BIGINT };
 }
 
-function selectAfterCursor(
+function selectFromCursor(
   query: QuestionQuery,
   wasUnanswered: RawBuilder<boolean>,
   cursor: UnansweredCursor,
 ): QuestionQuery<QuestionRow & { was_unanswered: boolean }> {
+  // The bound is inclusive, because the planner estimates `(flag, id) < (false, …)` at zero rows.
   return query
     .select(wasUnanswered.as('was_unanswered'))
-    .where(sql<boolean>`(${wasUnanswered}, questions.id) < (${cursor.wasUnanswered}, ${cursor.id})`)
+    .where(
+      sql<boolean>`(${wasUnanswered}, questions.id) <= (${cursor.wasUnanswered}, ${cursor.id})`,
+    )
     .orderBy(wasUnanswered, 'desc')
     .orderBy('questions.id', 'desc')
     .limit(sql.lit(PAGE_SIZE + 1));
@@ -73,22 +78,25 @@ export async function fetchUnansweredFirstPage(
     encodedCursor === undefined ? await createInitialCursor(db) : parseCursor(encodedCursor);
   const hasFlipped = sql<boolean>`questions.id = ANY(ARRAY(SELECT question_id FROM flipped))`;
   const hasNotFlipped = sql<boolean>`questions.id NOT IN (SELECT question_id FROM flipped)`;
+  // A subquery hides `changeId` from the planner, which would otherwise plan each call again.
   const { rows } = await sql<QuestionRow & { was_unanswered: boolean }>`
     WITH flipped AS (
-      SELECT question_id FROM question_state_changes WHERE id > ${cursor.changeId}
+      SELECT question_id FROM (
+        SELECT question_id FROM question_state_changes WHERE id > (SELECT ${cursor.changeId}::bigint)
+        ORDER BY id DESC LIMIT ${sql.lit(MAX_TRACKED_CHANGES)}
+      ) AS changes
       GROUP BY question_id HAVING count(*) % 2 = 1
     )
-    ${selectAfterCursor(query.where(hasNotFlipped), sql`is_unanswered`, cursor)}
+    ${selectFromCursor(query.where(hasNotFlipped), sql`is_unanswered`, cursor)}
     UNION ALL
-    ${selectAfterCursor(query.where(hasFlipped), sql`NOT is_unanswered`, cursor)}
+    ${selectFromCursor(query.where(hasFlipped), sql`NOT is_unanswered`, cursor)}
     ORDER BY was_unanswered DESC, id DESC
   `.execute(db);
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  const lastRow = rows.length > PAGE_SIZE ? pageRows.at(-1) : undefined;
+  const nextRow = rows[PAGE_SIZE];
   return {
-    items: pageRows.map(toQuestion),
-    nextCursor: lastRow
-      ? `${cursor.changeId}-${Number(lastRow.was_unanswered)}-${lastRow.id}`
+    items: rows.slice(0, PAGE_SIZE).map(toQuestion),
+    nextCursor: nextRow
+      ? `${cursor.changeId}-${Number(nextRow.was_unanswered)}-${nextRow.id}`
       : null,
   };
 }
