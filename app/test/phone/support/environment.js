@@ -1,5 +1,13 @@
 const { testEnvironment } = require('jest-expo/jest-preset');
-const { WebSocket } = require('ws');
+const ws = require('ws');
+
+/** Like React Native's WebSocket, and unlike that of `ws`, it does not throw an unhandled `error` event. */
+class WebSocket extends ws.WebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
 
 /** Gives each test file a production server, and Node's network in place of the phone's native one. */
 module.exports = class ServerEnvironment extends require(testEnvironment) {
