@@ -22,6 +22,10 @@ async function getInbox(member: MemberClient) {
   return { items, ...(await member.callApi(api.countUnread)) };
 }
 
+function getStoredEntries(postId: string) {
+  return server.db.selectFrom('inbox_entries').selectAll().where('post_id', '=', postId).execute();
+}
+
 async function createThread() {
   const [author, reader] = await Promise.all([createMember(server), createMember(server)]);
   const { id } = await postExperience(author);
@@ -112,9 +116,7 @@ describe('replies', () => {
     await setLike(reader, id, true);
     await author.callApi(api.deleteExperience, { id });
 
-    expect(
-      await server.db.selectFrom('inbox_entries').selectAll().where('post_id', '=', id).execute(),
-    ).toEqual([]);
+    expect(await getStoredEntries(id)).toEqual([]);
   });
 });
 
@@ -210,6 +212,14 @@ test("one's own reply and reaction give no entry", async () => {
   await setLike(author, id, true);
 
   expect(await getInbox(author)).toEqual(EMPTY_INBOX);
+});
+
+test('deleting an account deletes its entries', async () => {
+  const { author, reader, id } = await createThread();
+  await postReply(reader, id);
+  await author.callApi(api.deleteAccount, { posts: 'keep' });
+
+  expect(await getStoredEntries(id)).toEqual([]);
 });
 
 describe('blocks', () => {

@@ -93,6 +93,7 @@ describe('sending', () => {
     ['a block', ({ author, reader }) => author.callApi(api.blockUser, { userId: reader.user.id })],
     ['opting out', ({ author }) => author.callApi(api.unregisterPushDevice)],
     ['signing out', ({ author }) => author.callApi(api.signOut)],
+    ['account deletion', ({ author }) => author.callApi(api.deleteAccount, { posts: 'keep' })],
     ['session expiry', () => server.clock.advanceTime(31 * DAY_MS)],
   ])('%s cancels a pending push', async (_name, cancelPush) => {
     await cancelPush(await createPendingPush());

@@ -27,11 +27,13 @@ function selectVisibleEntries(
     SELECT * FROM list_inbox_reactions(inbox_entries.post_id, inbox_entries.recipient_id)
     WHERE inbox_entries.kind = 'reaction' ORDER BY id DESC LIMIT 1
   )`;
+  // A subquery hides the value from the planner, which would otherwise plan each call anew.
+  const recipientId = sql<string>`(SELECT ${viewerId}::uuid)`;
   return db
     .selectFrom('inbox_entries')
     .leftJoin('content', 'content.id', 'inbox_entries.content_id')
     .leftJoinLateral(latestReaction.as('latest_reaction'), (join) => join.onTrue())
-    .where('inbox_entries.recipient_id', '=', viewerId)
+    .where('inbox_entries.recipient_id', '=', recipientId)
     .where(sql<boolean>`(inbox_entries.content_id IS NULL OR (${isVisibleTo(viewerId)}))`)
     .where(sql<boolean>`(inbox_entries.kind <> 'reaction' OR latest_reaction.id IS NOT NULL)`);
 }
@@ -111,7 +113,7 @@ export async function countUnreadEntries(
   const unreadEntries = selectVisibleEntries(db, viewerId)
     .select('inbox_entries.id')
     .where(isUnreadBy(viewerId))
-    .where('inbox_entries.id', '>', afterId)
+    .where('inbox_entries.id', '>', sql<string>`(SELECT ${afterId}::bigint)`)
     .orderBy('inbox_entries.id', 'desc')
     .limit(sql.lit(MAX_UNREAD_COUNT));
   const { count } = await db
