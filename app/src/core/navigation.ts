@@ -27,6 +27,7 @@ export type RootParamList = {
   EditQuestion: { id: string };
   Search: undefined;
   News: undefined;
+  Inbox: undefined;
   TalkDeck: { deckId: string };
   CompareApps: undefined;
   DateSafety: undefined;

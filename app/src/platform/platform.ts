@@ -3,6 +3,7 @@ import type { RefreshControlProps } from 'react-native';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map';
 import type { DeviceLock } from './device-lock';
+import type { PushService } from './push';
 
 export type Unsubscribe = () => void;
 
@@ -56,6 +57,8 @@ export interface Platform {
   /** Offers `json` as a file: through the share sheet on a phone, and as a download in a browser. */
   saveJsonFile(fileName: string, json: string): Promise<void>;
   location: LocationService;
+  /** Null in a browser, which Expo's push service does not reach. */
+  push: PushService | null;
   MapView: ComponentType<MapViewProps>;
   RefreshControl: ComponentType<RefreshControlProps>;
 }

@@ -12,6 +12,7 @@ import {
   NewExperienceScreen,
 } from '../features/experiences/ExperienceEditorScreens';
 import { ExperienceScreen } from '../features/experiences/ExperienceScreen';
+import { InboxScreen } from '../features/inbox/InboxScreen';
 import { CompareAppsScreen } from '../features/insights/CompareAppsScreen';
 import { NewsScreen } from '../features/news/NewsScreen';
 import { EditProfileScreen } from '../features/profiles/EditProfileScreen';
@@ -93,6 +94,7 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="News" component={NewsScreen} />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
           <Stack.Screen name="CompareApps" component={CompareAppsScreen} />
           <Stack.Screen name="DateSafety" component={DateSafetyScreen} />
           <Stack.Screen name="NewSpot" component={NewSpotScreen} />

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../core/navigation';
 import { ExportDataRow } from '../features/accounts/ExportDataRow';
 import { AppLockRow } from '../features/app-lock/AppLockRow';
 import { SignOutRow } from '../features/auth/SignOutRow';
+import { PushRow } from '../features/inbox/PushRow';
 import { PageRow } from '../features/pages/PageLinks';
 import { Column } from '../ui/Layout';
 import { MenuRow } from '../ui/MenuRow';
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <ScrollBody>
         <SettingsGroup title={t`This device`}>
           <LanguageRow />
+          <PushRow />
           <AppLockRow />
         </SettingsGroup>
         <SettingsGroup title={t`Community`}>

@@ -15,6 +15,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
 import { HomeScreen } from '../features/experiences/HomeScreen';
+import { useInboxSync } from '../features/inbox/use-inbox-sync';
 import { useQueueBadge } from '../features/moderation/use-queue-badge';
 import { QuestionsScreen } from '../features/questions/QuestionsScreen';
 import { MapScreen } from '../features/spots/MapScreen';
@@ -45,6 +46,7 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
   const queueBadge = useQueueBadge();
   // Loaded here, so that Talk works offline even if its tab was never opened.
   useTalkLibrary();
+  useInboxSync();
   return (
     <Tab.Navigator
       backBehavior="history"

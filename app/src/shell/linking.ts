@@ -30,6 +30,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
         EditQuestion: 'questions/:id/edit',
         Search: 'search',
         News: 'news',
+        Inbox: 'inbox',
         TalkDeck: 'talk/:deckId',
         CompareApps: 'compare',
         DateSafety: 'safety',

@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { InboxButton } from '../inbox/InboxButton';
 import { NewsButton } from '../news/NewsButton';
 import { SearchButton } from '../search/SearchButton';
 import { CompareAppsLink } from '../insights/CompareAppsLink';
@@ -65,6 +66,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
         <>
           <SearchButton />
           <NewsButton />
+          <InboxButton />
         </>
       }
     >

@@ -30,6 +30,7 @@ export const browserPlatform: Platform = {
   shareText,
   saveJsonFile,
   location,
+  push: null,
   MapView,
   RefreshControl,
   playSelectionFeedback() {

@@ -13,6 +13,7 @@ import { location } from './location';
 import { MapView } from './MapView';
 import { watchNetwork } from './network';
 import { saveJsonFile } from './save-file';
+import { push } from './push';
 import { secrets } from './secrets';
 import { shareText } from './share-text';
 
@@ -31,6 +32,7 @@ export const phonePlatform: Platform = {
   shareText,
   saveJsonFile,
   location,
+  push,
   MapView,
   RefreshControl,
   watchKeyPresses() {

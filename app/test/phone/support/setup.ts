@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import './notifications';
 
 // Hermes lacks these, so code that relies on one must fail here as it would on a phone.
 for (const name of [

@@ -1,0 +1,33 @@
+import { inboxEndpoints } from '@atobanashi/contract/features/inbox';
+import { useLingui } from '@lingui/react/macro';
+import Bell from 'lucide-react-native/icons/bell';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { usePagedQuery } from '../../core/data/use-paged-query';
+import { EmptyState } from '../../ui/EmptyState';
+import { PagedList } from '../../ui/list/PagedList';
+import { Screen } from '../../ui/Screen';
+import { ShareExperienceButton } from '../experiences/ShareExperienceButton';
+import { InboxRow } from './InboxRow';
+import { useReadState } from './use-read-state';
+
+export const InboxScreen = observer(function InboxScreen(): ReactNode {
+  const { t } = useLingui();
+  const query = usePagedQuery(inboxEndpoints.listInbox, {});
+  const highlightedIds = useReadState(query.items);
+  return (
+    <Screen title={t`Inbox`}>
+      <PagedList
+        query={query}
+        renderItem={(entry) => <InboxRow entry={entry} isNew={highlightedIds.includes(entry.id)} />}
+        emptyState={
+          <EmptyState
+            icon={Bell}
+            message={t`Replies and reactions to your posts will arrive here.`}
+            action={<ShareExperienceButton />}
+          />
+        }
+      />
+    </Screen>
+  );
+});
