@@ -1,6 +1,9 @@
 import { expect, type Locator } from '@playwright/test';
 import type { AppDriver } from './app-driver';
 
+// Headless Chromium runs WebGL in software, which starts slowly.
+const MAP_START_TIMEOUT_MS = 60_000;
+
 export function getMapCanvas(app: AppDriver) {
   return app.getControl('region', 'Map');
 }
@@ -16,6 +19,7 @@ async function getCenter(locator: Locator) {
 }
 
 export async function expectAtMapCenter(app: AppDriver, marker: Locator) {
+  await marker.waitFor({ timeout: MAP_START_TIMEOUT_MS });
   await expect
     .poll(async () => {
       const [map, pin] = await Promise.all([getCenter(getMapCanvas(app)), getCenter(marker)]);

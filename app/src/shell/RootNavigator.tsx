@@ -20,9 +20,6 @@ import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
 import { QuestionScreen } from '../features/questions/QuestionScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
-import { EditSpotScreen } from '../features/spots/editor/EditSpotScreen';
-import { SpotListScreen } from '../features/spots/editor/SpotListScreen';
-import { NewSpotScreen } from '../features/spots/form/NewSpotScreen';
 import { DeckScreen } from '../features/talk/DeckScreen';
 import { DateSafetyScreen } from '../features/safety/DateSafetyScreen';
 import { createLazyScreen } from '../ui/create-lazy-screen';
@@ -36,6 +33,15 @@ const ModerationScreen = createLazyScreen(
 );
 const ReviewScreen = createLazyScreen(
   async () => (await import('../features/moderation/screens')).ReviewScreen,
+);
+const NewSpotScreen = createLazyScreen(
+  async () => (await import('../features/spots/screens')).NewSpotScreen,
+);
+const EditSpotScreen = createLazyScreen(
+  async () => (await import('../features/spots/screens')).EditSpotScreen,
+);
+const SpotListScreen = createLazyScreen(
+  async () => (await import('../features/spots/screens')).SpotListScreen,
 );
 const NewsEditorScreen = createLazyScreen(
   async () => (await import('../features/news/editor/screens')).NewsEditorScreen,
