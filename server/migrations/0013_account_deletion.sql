@@ -38,3 +38,19 @@ CREATE TRIGGER reject_deleted_user BEFORE INSERT ON reports FOR EACH ROW
 
 -- For the data export.
 CREATE INDEX ON moderation_log (affected_user_id);
+
+-- Kept posts still get replies and reactions, of which nobody is left to be told.
+CREATE FUNCTION skip_deleted_recipient() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM users WHERE id = NEW.recipient_id AND status = 'deleted';
+  IF FOUND THEN RETURN NULL; END IF;
+  RETURN NEW;
+END $$;
+CREATE TRIGGER skip_deleted_recipient BEFORE INSERT ON inbox_entries FOR EACH ROW
+  EXECUTE FUNCTION skip_deleted_recipient();
+
+-- Column statistics would keep samples of erased values until the next ANALYZE.
+ALTER TABLE accounts ALTER email SET STATISTICS 0;
+ALTER TABLE users ALTER nickname SET STATISTICS 0, ALTER nickname_key SET STATISTICS 0;
+ALTER TABLE content
+  ALTER title SET STATISTICS 0, ALTER excerpt SET STATISTICS 0, ALTER body SET STATISTICS 0;

@@ -117,6 +117,20 @@ describe('content', () => {
     expect(getIds(await reader.callApi(api.listExperiences, { authorMbti: 'INFP' }))).toEqual([]);
   });
 
+  test('that is kept adds no inbox entry for its deleted author', async () => {
+    const [member, reader] = await createTwoMembers();
+    const { id } = await postExperience(member);
+    await deleteAccount(member, 'keep');
+
+    await Promise.all([postReply(reader, id), addLike(reader, id)]);
+
+    const entries = server.db
+      .selectFrom('inbox_entries')
+      .selectAll()
+      .where('recipient_id', '=', member.user.id);
+    expect(await entries.execute()).toEqual([]);
+  });
+
   test('that is kept stays hidden from a member who blocked its author', async () => {
     const [member, blocker] = await createTwoMembers();
     await postExperience(member);

@@ -1,7 +1,11 @@
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { expect, test } from 'vitest';
 import { createMember, postExperience } from './support/fixtures';
-import { createMemberWithHistory, HISTORY_TEXTS as texts } from './support/member-history';
+import {
+  createMemberWithHistory,
+  HISTORY_TEXTS as texts,
+  PUSH_TOKEN,
+} from './support/member-history';
 import { addReports } from './support/moderation';
 import { countOutcomes } from './support/outcomes';
 import { TOKYO_STATION } from './support/spots';
@@ -16,7 +20,8 @@ test("holds all of the member's data, hidden and orphaned content included", asy
     account: { email: member.email },
     profile: { nickname: texts.nickname, mbti: 'INFP' },
     avatarImage: expect.stringMatching(/^data:image\/webp;base64,.+/),
-    sessions: [{ expiresAt: expect.any(String) }],
+    sessions: [{ expiresAt: expect.any(String), pushToken: PUSH_TOKEN }],
+    inbox: [{ kind: 'hidden' }, { kind: 'reply' }],
     experiences: [
       {
         appName: texts.appName,

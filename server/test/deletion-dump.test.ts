@@ -7,7 +7,7 @@ import { DAY_MS } from '../src/core/clock';
 import { purgeExpiredRowsJob } from '../src/features/auth/jobs';
 import { refreshAppTotalsJob } from '../src/features/insights/totals';
 import { eraseReportTextsJob } from '../src/features/reports/jobs';
-import { createMemberWithHistory, HISTORY_TEXTS } from './support/member-history';
+import { createMemberWithHistory, HISTORY_TEXTS, PUSH_TOKEN } from './support/member-history';
 import { applyAction, sendReport } from './support/moderation';
 import { startTestServer } from './support/test-server';
 
@@ -16,6 +16,8 @@ const server = await startTestServer();
 const COPY_BLOCK_PATTERN = /^COPY (?:public\.)?(\S+) .*\n([^]*?)^\\\.$/gm;
 // A prefix also matches an excerpt or a keyword of the text.
 const PREFIX_LENGTH = 4;
+// A column value and a feed facet. The four letters alone can occur in a keyed hash.
+const MBTI_TRACES = ['\tINFP\t', 'authorMbti:INFP'];
 
 /** Runs pg_dump, and returns a function that lists the tables whose rows hold a text, as typed or folded. */
 async function dumpDatabase() {
@@ -44,7 +46,8 @@ test.each(['active', 'suspended'])(
     const traces = [
       member.email,
       avatar.id,
-      'INFP',
+      PUSH_TOKEN,
+      ...MBTI_TRACES,
       ...Object.values(HISTORY_TEXTS).map((text) => text.slice(0, PREFIX_LENGTH)),
     ];
     const findTablesBefore = await dumpDatabase();
@@ -65,7 +68,7 @@ test('a dump holds no address, nickname or MBTI of a member who kept their posts
   await member.callApi(api.deleteAccount, { posts: 'keep' });
 
   const findTables = await dumpDatabase();
-  expect([member.email, HISTORY_TEXTS.nickname, 'INFP'].flatMap(findTables)).toEqual([]);
+  expect([member.email, HISTORY_TEXTS.nickname, ...MBTI_TRACES].flatMap(findTables)).toEqual([]);
   expect(findTables(HISTORY_TEXTS.experience)).toContain('content');
 });
 

@@ -173,12 +173,22 @@ async function recordEvents(
       live: await connectLive(member, [post.id, subject.id]),
     })),
   );
+
+  // Events arrive in order, so a sentinel's event follows every earlier one.
+  async function waitForPendingEvents() {
+    const sentinel = await postExperience(members.other);
+    for (const { live } of sockets)
+      await live.waitForMessage({ type: 'experienceCreated', id: sentinel.id });
+  }
+
+  await waitForPendingEvents();
+  const startIndexes = sockets.map(({ live }) => live.getEvents().length);
   await operation();
-  // Events arrive in order, so this one marks the end of those that `operation` caused.
-  const sentinel = await postExperience(members.other);
-  for (const { live } of sockets)
-    await live.waitForMessage({ type: 'experienceCreated', id: sentinel.id });
-  return sockets.map(({ viewer, live }) => ({ viewer, events: live.getEvents() }));
+  await waitForPendingEvents();
+  return sockets.map(({ viewer, live }, index) => ({
+    viewer,
+    events: live.getEvents().slice(startIndexes[index]),
+  }));
 }
 
 test('every GET endpoint is covered, or listed as holding no content', () => {
@@ -201,10 +211,12 @@ describe.each(
     const viewers = { ...scenario.members, guest: new ApiClient(server.url) };
     for (const [viewer, client] of Object.entries(viewers)) {
       const testCase = { subject, state, viewer, isReader: readers.includes(viewer as MemberName) };
-      for (const [name, { getInput, holdsText }] of Object.entries(CONTENT_READS)) {
-        const text = await fetchResponseText(client, name, getInput?.(scenario));
-        expect.soft(text.includes(MARKER), `${name} for ${viewer}`).toBe(holdsText(testCase));
-      }
+      await Promise.all(
+        Object.entries(CONTENT_READS).map(async ([name, { getInput, holdsText }]) => {
+          const text = await fetchResponseText(client, name, getInput?.(scenario));
+          expect.soft(text.includes(MARKER), `${name} for ${viewer}`).toBe(holdsText(testCase));
+        }),
+      );
     }
   });
 
@@ -235,6 +247,17 @@ describe.each(
         .toEqual(isRemoved && viewer !== 'blocker' ? ['contentRemoved'] : []);
     }
   });
+});
+
+test('a hidden spot loses its author without an event', async () => {
+  const scenario = await createScenario(server, 'spotComment');
+  await STATE_CHANGES.parentHidden(scenario);
+
+  const recordings = await recordEvents(scenario, () => STATE_CHANGES.parentDeleted(scenario));
+
+  expect(recordings.flatMap(({ events }) => events)).not.toContainEqual(
+    expect.objectContaining({ id: scenario.post.id }),
+  );
 });
 
 test("a guest's socket cannot watch content", async () => {

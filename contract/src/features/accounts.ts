@@ -34,7 +34,13 @@ const dataExportSchema = object({
   profile: userSchema.required(),
   /** The avatar as a `data:` URL. */
   avatarImage: string().nullable().defined(),
-  sessions: array(object({ expiresAt: timestampSchema.required() })).required(),
+  sessions: array(
+    object({
+      expiresAt: timestampSchema.required(),
+      pushToken: string().nullable().defined(),
+      pushLocale: string().nullable().defined(),
+    }),
+  ).required(),
   experiences: array(
     exportedContentSchema.shape({
       appName: string().required(),
@@ -95,6 +101,13 @@ const dataExportSchema = object({
       targetType: string().required(),
       targetId: string().nullable().defined(),
       reason: reportReasonSchema.nullable().defined(),
+      createdAt: timestampSchema.required(),
+    }),
+  ).required(),
+  inbox: array(
+    object({
+      kind: string().required(),
+      contentId: serialIdSchema.nullable().defined(),
       createdAt: timestampSchema.required(),
     }),
   ).required(),

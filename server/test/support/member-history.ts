@@ -20,6 +20,8 @@ export const HISTORY_TEXTS = {
   reportNote: 'セミナーに誘われました',
 };
 
+export const PUSH_TOKEN = 'ExponentPushToken[history]';
+
 /** Creates a member who has a row in every table that can hold a member's data. */
 export async function createMemberWithHistory(server: Parameters<typeof createModerator>[0]) {
   const texts = HISTORY_TEXTS;
@@ -59,5 +61,7 @@ export async function createMemberWithHistory(server: Parameters<typeof createMo
   await applyAction(moderator, 'dismiss', member);
   await sendReport(moderator, member);
   await member.callApi(api.compareApps);
+  await member.callApi(api.registerPushDevice, { token: PUSH_TOKEN, locale: 'ja' });
+  await member.callApi(api.markInboxRead, { lastReadId: '1' });
   return { member, other, moderator, experience, otherPost, otherSpot };
 }

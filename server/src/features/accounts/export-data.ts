@@ -67,7 +67,12 @@ async function exportIdentity(
     avatarImage: image && `data:image/webp;base64,${image.toString('base64')}`,
     sessions: await db
       .selectFrom('sessions')
-      .select(formatTimestamp('expires_at').as('expiresAt'))
+      .leftJoin('push_devices', 'push_devices.session_id', 'sessions.id')
+      .select([
+        formatTimestamp('expires_at').as('expiresAt'),
+        'token as pushToken',
+        'locale as pushLocale',
+      ])
       .where('account_id', '=', userId)
       .orderBy('expires_at')
       .execute(),
@@ -106,10 +111,10 @@ async function exportContent(
   };
 }
 
-async function exportReactions(
+async function exportActivity(
   db: Database,
   userId: string,
-): ExportPart<'reactions' | 'spotLikes'> {
+): ExportPart<'reactions' | 'spotLikes' | 'inbox'> {
   const createdAt = formatTimestamp('created_at').as('createdAt');
   return {
     reactions: await db
@@ -123,6 +128,12 @@ async function exportReactions(
       .select(['spot_id as spotId', createdAt])
       .where('user_id', '=', userId)
       .orderBy('created_at')
+      .execute(),
+    inbox: await db
+      .selectFrom('inbox_entries')
+      .select(['kind', 'content_id as contentId', createdAt])
+      .where('recipient_id', '=', userId)
+      .orderBy('id')
       .execute(),
   };
 }
@@ -152,11 +163,11 @@ async function exportModeration(
       .where('reporter_id', '=', userId)
       .orderBy('reports.created_at')
       .execute(),
-    // A dismissal or an automatic hide would tell the member that they were reported.
+    // A dismissal would tell the member that they were reported.
     moderationActions: await db
       .selectFrom('moderation_log')
       .select([
-        sql<string>`CASE action WHEN 'autoHide' THEN 'hide' ELSE action END`.as('action'),
+        'action',
         'target_type as targetType',
         'target_id as targetId',
         'reason',
@@ -178,7 +189,7 @@ export function exportData(services: Services, userId: string): Promise<DataExpo
       exportedAt: services.clock.now().toISOString(),
       ...(await exportIdentity(db, userId)),
       ...(await exportContent(db, userId)),
-      ...(await exportReactions(db, userId)),
+      ...(await exportActivity(db, userId)),
       ...(await exportModeration(db, userId)),
     }));
 }

@@ -37,6 +37,13 @@ const STORED_DATA: Section = {
           },
         },
         {
+          term: { ja: 'お知らせ', en: 'Your inbox' },
+          description: {
+            ja: '種類、対象の投稿、日時と、どこまで読んだかを、最長でアカウントの削除まで保存します。',
+            en: 'The kind, post and date of each entry, and how far you have read, are kept at most until you delete your account.',
+          },
+        },
+        {
           term: { ja: 'ログイン', en: 'Sign-ins' },
           description: {
             ja: '最後に使ってから30日で切れます。確認コードは鍵付きハッシュ値で保存し、10分で無効になります。',
