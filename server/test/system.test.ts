@@ -1,3 +1,4 @@
+import { DEFAULT_MAP_STYLE_URL } from '@atobanashi/contract/core/map-style';
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { describe, expect, test } from 'vitest';
 import { ApiClient } from '../dev/api-client';
@@ -12,7 +13,6 @@ const server = await startTestServer({
   settings: {
     LOG_LEVEL: 'silent',
     TRUST_PROXY: 'none',
-    MAP_STYLE_URL: 'https://tiles.example/styles/plain',
   },
 });
 
@@ -77,12 +77,14 @@ describe('the OpenAPI document', async () => {
   });
 });
 
-test('the content security policy allows no foreign script, and no origin but the map style', async () => {
+test('the default content security policy allows no foreign script, and no origin but the map style', async () => {
   const policy = (await fetch(`${server.url}/health`)).headers.get('content-security-policy');
 
   expect(policy).toContain("default-src 'self';");
   expect(policy).not.toContain('script-src');
-  expect(new Set(policy?.match(/https?:[^ ;]*|\*/g))).toEqual(new Set(['https://tiles.example']));
+  expect(new Set(policy?.match(/https?:[^ ;]*|\*/g))).toEqual(
+    new Set([new URL(DEFAULT_MAP_STYLE_URL).origin]),
+  );
 });
 
 test("no cache may store a member's data", async () => {
