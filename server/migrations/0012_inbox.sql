@@ -79,7 +79,9 @@ BEGIN
   DELETE FROM inbox_entries WHERE recipient_id = OLD.author_id AND post_id = OLD.id;
   RETURN NULL;
 END $$;
-CREATE TRIGGER delete_post_entries AFTER UPDATE OF status ON content FOR EACH ROW
+-- Deferred, so that the experience is locked before its entry, in the same order as by a reaction.
+CREATE CONSTRAINT TRIGGER delete_post_entries AFTER UPDATE OF status ON content
+INITIALLY DEFERRED FOR EACH ROW
 WHEN (NEW.status = 'deleted' AND NEW.parent_id IS NULL) EXECUTE FUNCTION delete_post_entries();
 
 CREATE FUNCTION delete_account_entries() RETURNS trigger LANGUAGE plpgsql AS $$
