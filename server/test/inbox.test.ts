@@ -9,7 +9,7 @@ import {
   postQuestion,
   postReply,
 } from './support/fixtures';
-import { markAllRead, setLike } from './support/inbox';
+import { getLatestEntryId, markAllRead, setLike } from './support/inbox';
 import { connectLive } from './support/live-client';
 import { runConcurrently } from './support/outcomes';
 import { startTestServer } from './support/test-server';
@@ -299,7 +299,7 @@ describe('read state', () => {
   test('an entry that arrives after the loaded page stays unread', async () => {
     const { author, reader, id } = await createThread();
     await postReply(reader, id);
-    const lastReadId = (await getInbox(author)).items[0]!.id;
+    const lastReadId = await getLatestEntryId(author);
     await postReply(reader, id);
 
     expect(await author.callApi(api.markInboxRead, { lastReadId })).toEqual({ unreadCount: 1 });
