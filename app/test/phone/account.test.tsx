@@ -1,15 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { createMember } from '../../../server/test/support/fixtures';
 import { deleteSharedFiles, saveJsonFile } from '../../src/platform/phone/save-file';
 import { launchApp, openTab, pressControl, server } from './support/launch-app';
 
+// jest-expo's `requireNativeModule` returns a new wrapper of this object on each call.
+const nativeSharingModule = jest
+  .requireActual('expo-modules-core')
+  .requireNativeModule('ExpoSharing');
+
 /** Stands in for the native share sheet. Returns the files that it is given, with their text. */
 function recordSharedFiles(getResult: () => Promise<void> = async () => {}) {
   const sharedFiles: { file: File; text: string }[] = [];
-  requireNativeModule('ExpoSharing').shareAsync.mockImplementation((uri: string) => {
+  nativeSharingModule.shareAsync.mockImplementation((uri: string) => {
     const file = new File(uri);
     sharedFiles.push({ file, text: file.textSync() });
     return getResult();
