@@ -1,0 +1,42 @@
+import { createEmail } from '../../server/test/support/fixtures';
+import type { AppDriver } from '../support/app-driver';
+import { signInWithCode } from '../support/flows';
+import type { SceneData } from './scene-data';
+
+export type Step = (app: AppDriver, data: SceneData) => Promise<unknown>;
+
+type Role = Parameters<AppDriver['getControl']>[0];
+
+/** Presses the first control whose whole label is the message `label`. */
+export function pressControl(label: string, role: Role = 'button'): Step {
+  return (app) => app.getControl(role, label).first().click();
+}
+
+/** Presses the first control with `role`, among those whose name contains `text` if it is given. */
+export function pressFirst(role: Role, text?: string | RegExp): Step {
+  return (app) => app.screen.getByRole(role, { name: text }).first().click();
+}
+
+export function selectTab(label: string): Step {
+  return pressControl(label, 'tab');
+}
+
+export function fillField(label: string, text: string): Step {
+  return (app) => app.fillField(label, text);
+}
+
+export function waitForText(text: string): Step {
+  return (app) => app.screen.getByText(text).first().waitFor();
+}
+
+export function waitForMessage(message: string): Step {
+  return (app) => app.getMessage(message).first().waitFor();
+}
+
+export const signInAsNewUser: Step = (app, { server }) =>
+  signInWithCode(app, server, createEmail());
+
+export const goOffline: Step = async (app) => {
+  await app.setOffline(true);
+  await app.getMessage('Offline').waitFor();
+};
