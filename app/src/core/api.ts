@@ -5,14 +5,17 @@ import {
   type ResponseOf,
 } from '@atobanashi/contract/core/endpoint';
 import { ApiError, hasErrorCode, type ErrorBody } from '@atobanashi/contract/core/errors';
-import { FetchError, ofetch } from 'ofetch';
+import { createFetch, FetchError } from 'ofetch';
 import type { Connectivity } from './connectivity';
+import { fetchCompleteResponse } from './fetch-complete-response';
 
 const TIMEOUT_MS = 12_000;
 const RETRY_COUNT = 2;
 const RETRY_DELAY_MS = 400;
 // ofetch treats a network failure as status 500.
 const RETRY_STATUS_CODES = [408, 500, 502, 503, 504];
+
+const ofetch = createFetch({ fetch: fetchCompleteResponse });
 
 interface CallOptions {
   idempotencyKey?: string;

@@ -47,6 +47,16 @@ test("treats a Wi-Fi portal's page as a failure", async () => {
   });
 });
 
+test.each(['{"items":[{"id', ''])('retries after the truncated body "%s"', async (body) => {
+  const page = { items: [], nextCursor: null };
+  const { callApi } = await createClient([
+    new Response(body, { headers: { 'content-type': 'application/json' } }),
+    Response.json(page),
+  ]);
+
+  expect(await callApi(api.listExperiences, {})).toEqual(page);
+});
+
 test('passes a refusal on with its Retry-After time', async () => {
   const refusal = Response.json(
     { code: 'slow_down', message: 'Slow down' },
