@@ -95,6 +95,11 @@ export class Account {
     this.queryClient.clear();
   }
 
+  /** Calls `cleanup` when the account closes. For the timers of a feature's store. */
+  addCleanup(cleanup: () => void): void {
+    this.subscriptions.push(cleanup);
+  }
+
   /** Returns this account's single instance of a feature's store. */
   getStore<Store>(storeClass: StoreClass<Store>): Store {
     if (!this.featureStores.has(storeClass))

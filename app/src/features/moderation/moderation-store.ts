@@ -23,6 +23,7 @@ export class ModerationStore {
     account.live.addEventListener((event) => {
       if (event.type === 'queueChanged') this.refetchTask.schedule();
     });
+    account.addCleanup(this.refetchTask.cancel);
   }
 
   async fetchQueueCount(): Promise<number> {
