@@ -20,47 +20,25 @@ import { ProfileSetupScreen } from '../features/profiles/ProfileSetupScreen';
 import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/QuestionEditorScreens';
 import { QuestionScreen } from '../features/questions/QuestionScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
-import { DeckScreen } from '../features/talk/DeckScreen';
 import { DateSafetyScreen } from '../features/safety/DateSafetyScreen';
-import { createLazyScreen } from '../ui/create-lazy-screen';
+import {
+  DeckScreen,
+  EditSpotScreen,
+  GenreFormScreen,
+  GenreListScreen,
+  ModerationScreen,
+  NewSpotScreen,
+  NewsEditorScreen,
+  NewsFormScreen,
+  ReviewScreen,
+  SpotListScreen,
+  TopicFormScreen,
+  TopicListScreen,
+} from './lazy-screens';
 import { SettingsScreen } from './SettingsScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
-
-const ModerationScreen = createLazyScreen(
-  async () => (await import('../features/moderation/screens')).ModerationScreen,
-);
-const ReviewScreen = createLazyScreen(
-  async () => (await import('../features/moderation/screens')).ReviewScreen,
-);
-const NewSpotScreen = createLazyScreen(
-  async () => (await import('../features/spots/screens')).NewSpotScreen,
-);
-const EditSpotScreen = createLazyScreen(
-  async () => (await import('../features/spots/screens')).EditSpotScreen,
-);
-const SpotListScreen = createLazyScreen(
-  async () => (await import('../features/spots/screens')).SpotListScreen,
-);
-const NewsEditorScreen = createLazyScreen(
-  async () => (await import('../features/news/editor/screens')).NewsEditorScreen,
-);
-const NewsFormScreen = createLazyScreen(
-  async () => (await import('../features/news/editor/screens')).NewsFormScreen,
-);
-const GenreListScreen = createLazyScreen(
-  async () => (await import('../features/talk/editor/screens')).GenreListScreen,
-);
-const GenreFormScreen = createLazyScreen(
-  async () => (await import('../features/talk/editor/screens')).GenreFormScreen,
-);
-const TopicListScreen = createLazyScreen(
-  async () => (await import('../features/talk/editor/screens')).TopicListScreen,
-);
-const TopicFormScreen = createLazyScreen(
-  async () => (await import('../features/talk/editor/screens')).TopicFormScreen,
-);
 
 interface RootNavigatorProps {
   status: Session['state']['status'];

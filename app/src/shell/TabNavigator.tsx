@@ -10,7 +10,7 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
@@ -24,6 +24,7 @@ import { useTalkLibrary } from '../features/talk/use-talk-library';
 import { Icon } from '../ui/Icon';
 import { useColors } from '../ui/theme';
 import { COLUMN_WIDTH } from '../ui/tokens';
+import { DeckScreen } from './lazy-screens';
 import { MyPageScreen } from './MyPageScreen';
 
 const TAB_BAR_HEIGHT = 58;
@@ -45,7 +46,10 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const queueBadge = useQueueBadge();
   // Loaded here, so that Talk works offline even if its tab was never opened.
-  useTalkLibrary();
+  const hasTalkLibrary = useTalkLibrary().data !== undefined;
+  useEffect(() => {
+    if (hasTalkLibrary) DeckScreen.preloadCode();
+  }, [hasTalkLibrary]);
   useInboxSync();
   return (
     <Tab.Navigator
@@ -53,6 +57,8 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
+        // Already the default on iOS. Five scaled labels do not fit the bar.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],

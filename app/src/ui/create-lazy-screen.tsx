@@ -26,10 +26,13 @@ function LoadErrorScreen({ error, onRetry }: { error: Error; onRetry(): void }):
   );
 }
 
-/** Returns a screen whose code loads on first use, with a skeleton meanwhile and a retry on failure. */
+/**
+ * Returns a screen whose code loads on first use, with a skeleton meanwhile and a retry on failure.
+ * After `preloadCode`, it opens without the skeleton, and also offline.
+ */
 export function createLazyScreen<Props extends object>(
   loadScreen: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+): ComponentType<Props> & { preloadCode(): void } {
   const createLoader = (): ComponentType<Props> =>
     lazy(async () => ({ default: await loadScreen() }));
   let Loader = createLoader();
@@ -37,6 +40,16 @@ export function createLazyScreen<Props extends object>(
   // Only a class can be an error boundary.
   return class LazyScreen extends Component<Props, LazyScreenState> {
     override state: LazyScreenState = { error: null };
+    // Held by the instance, because a change of component would remount an open screen.
+    private Content = Loader;
+
+    static preloadCode(): void {
+      // After a failure, opening the screen tries again.
+      loadScreen().then(
+        (LoadedScreen) => (Loader = LoadedScreen),
+        () => undefined,
+      );
+    }
 
     static getDerivedStateFromError(error: Error): LazyScreenState {
       return { error };
@@ -45,6 +58,7 @@ export function createLazyScreen<Props extends object>(
     override componentDidCatch(): void {
       // `lazy` caches a rejection, so the next attempt needs a new component.
       Loader = createLoader();
+      this.Content = Loader;
     }
 
     override render(): ReactNode {
@@ -59,7 +73,7 @@ export function createLazyScreen<Props extends object>(
             </Screen>
           }
         >
-          <Loader {...this.props} />
+          <this.Content {...this.props} />
         </Suspense>
       );
     }
