@@ -11,6 +11,7 @@ export type LanguageSetting = Locale | 'system';
 export class Language {
   readonly i18n = setupI18n({ locale: 'ja', messages: { en, ja } });
   setting: LanguageSetting = 'system';
+  private deviceLanguageCode: string | null = null;
   private readonly storedSetting: StoredValue<LanguageSetting>;
 
   constructor(private readonly platform: Platform) {
@@ -20,7 +21,7 @@ export class Language {
 
   get locale(): Locale {
     if (this.setting !== 'system') return this.setting;
-    return this.platform.getLanguageCode() === 'en' ? 'en' : 'ja';
+    return this.deviceLanguageCode === 'en' ? 'en' : 'ja';
   }
 
   async restoreSetting(): Promise<void> {
@@ -32,7 +33,14 @@ export class Language {
     void this.storedSetting.writeValue(setting);
   }
 
+  /** Android does not restart the app when the device's or the app's language changes. */
+  followDeviceLanguage(): void {
+    if (this.platform.getLanguageCode() !== this.deviceLanguageCode)
+      this.applySetting(this.setting);
+  }
+
   private applySetting(setting: LanguageSetting): void {
+    this.deviceLanguageCode = this.platform.getLanguageCode();
     this.setting = setting;
     this.i18n.activate(this.locale);
     this.platform.setContentLanguage(this.locale);

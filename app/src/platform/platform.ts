@@ -48,6 +48,10 @@ export interface Platform {
   copyText(text: string): Promise<void>;
   /** Null in a browser, which can neither authenticate the device's owner nor hide a tab's preview. */
   deviceLock: DeviceLock | null;
+  /** Called once the first screen has rendered. */
+  hideSplashScreen(): void;
+  /** Calls `listener` instead of going back when Android's Back button is pressed. */
+  interceptBackButton(listener: () => void): Unsubscribe;
   /** Gives a light haptic tick where the device has one. */
   playSelectionFeedback(): void;
   /** Tells assistive technology and font selection which language the app shows. */

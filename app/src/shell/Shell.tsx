@@ -33,7 +33,7 @@ function createNavigationTheme(colors: Colors): Theme {
 /** Provides the signed-in account, if there is one, to the navigator and its sheets. */
 export const Shell = observer(function Shell(): ReactNode {
   const { t } = useLingui();
-  const { config, session } = useApp();
+  const { config, platform, session } = useApp();
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
   const [linking] = useState(() => createLinking(config.serverUrl));
@@ -46,6 +46,7 @@ export const Shell = observer(function Shell(): ReactNode {
         <NavigationContainer
           theme={theme}
           linking={linking}
+          onReady={platform.hideSplashScreen}
           documentTitle={{ formatter: () => t`Atobanashi` }}
         >
           <AppLockProvider>

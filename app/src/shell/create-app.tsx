@@ -14,6 +14,7 @@ import { Shell } from './Shell';
 function startServices({ platform, connectivity, language, session }: AppServices): Unsubscribe {
   const stopWatching = connectivity.watchPlatform(platform);
   const stopWatchingTabs = session.watchOtherTabs();
+  const stopWatchingLanguage = platform.watchForeground(() => language.followDeviceLanguage());
   const stopRevoking = reaction(
     () => connectivity.isOnline,
     (isOnline) => isOnline && session.revokePendingTokens(),
@@ -23,6 +24,7 @@ function startServices({ platform, connectivity, language, session }: AppService
   return () => {
     stopWatching();
     stopWatchingTabs();
+    stopWatchingLanguage();
     stopRevoking();
     session.close();
   };

@@ -33,6 +33,13 @@ export const browserPlatform: Platform = {
   push: null,
   MapView,
   RefreshControl,
+  hideSplashScreen() {
+    // A page has no splash screen.
+  },
+  interceptBackButton() {
+    // The browser's Back button follows its history.
+    return () => undefined;
+  },
   playSelectionFeedback() {
     // Browsers have no selection haptic.
   },

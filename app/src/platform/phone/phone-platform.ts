@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { selectionAsync } from 'expo-haptics';
-import { RefreshControl } from 'react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { BackHandler, RefreshControl } from 'react-native';
 import { copyText } from '../common/clipboard';
 import { watchForeground } from '../common/foreground';
 import { getLanguageCode } from '../common/language';
@@ -35,6 +36,14 @@ export const phonePlatform: Platform = {
   push,
   MapView,
   RefreshControl,
+  hideSplashScreen,
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
   watchKeyPresses() {
     // React Native has no app-wide event for hardware keys.
     return () => undefined;
