@@ -9,7 +9,7 @@ export const MAP_WORKER_PATH = `/_expo/static/maplibre-gl/${maplibreVersion}/map
 
 const LIGHT_BACKGROUND = '#FBF7F1';
 const DARK_BACKGROUND = '#161312';
-const ACCENT = '#BF3F2E';
+const ACCENT = '#ED634E';
 
 /** Permissions that libraries or Expo's template declare and the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [

@@ -47,7 +47,7 @@ Sign-in codes are printed here. "npm run sample" adds sample posts. Ctrl-C stops
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TELEMETRY: '1',
-        MAP_STYLE_URL: '/map/style.json',
+        MAP_STYLE_URL: '/map/{theme}.json',
         ...process.env,
         SERVER_PORT: serverPort,
       },

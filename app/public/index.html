@@ -30,6 +30,13 @@
       body {
         margin: 0;
         overflow: hidden;
+        line-break: strict;
+        text-wrap: pretty;
+      }
+      /* Inside the control, where no scrolling parent clips it. */
+      :focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
       }
       #root {
         display: flex;

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 const PAPER = '#FBF7F1';
-const CORAL = '#BF3F2E';
+const CORAL = '#ED634E';
 const CORAL_ON_DARK = '#FF8F7A';
 const WHITE = '#FFFFFF';
 

@@ -25,7 +25,10 @@ await runCommand(async () => {
   });
   // Expo serves the app from another port, which is another origin.
   await server.app.register(cors, { methods: '*', exposedHeaders: 'retry-after' });
-  server.app.get('/map/style.json', { schema: { hide: true } }, createOfflineMapStyle);
+  for (const theme of ['light', 'dark'] as const)
+    server.app.get(`/map/${theme}.json`, { schema: { hide: true } }, () =>
+      createOfflineMapStyle(theme),
+    );
   await startServer(server);
   process.send?.('listening');
 });

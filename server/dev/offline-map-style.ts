@@ -1,3 +1,4 @@
+import type { MapTheme } from '@atobanashi/contract/core/map-style';
 import type {
   ExpressionSpecification,
   LayerSpecification,
@@ -6,17 +7,31 @@ import type {
 
 import { loadRailNetwork } from './rail-network';
 
-// The light theme of LOOK.md. Rail colours are pale, so that the spots' pins stand out.
-const COLORS = {
-  paper: '#FBF7F1',
-  surface: '#FFFFFF',
-  outline: '#94887B',
-  text: '#26201D',
-  textMuted: '#6B6058',
-  sea: '#DFE7E6',
-  jrLine: '#BDB1A3',
+// The themes of LOOK.md. Rail colours are faint, so that the spots' pins stand out.
+const PALETTES = {
+  light: {
+    paper: '#FBF7F1',
+    surface: '#FFFFFF',
+    outline: '#94887B',
+    text: '#26201D',
+    textMuted: '#6B6058',
+    sea: '#DFE7E6',
+    jrLine: '#BDB1A3',
+    lines: ['#E8BBAE', '#E6CE9C', '#B5CDB0', '#A9C8CF', '#B7BEDC', '#D6B9D0', '#CFCBA0'],
+  },
+  dark: {
+    paper: '#161312',
+    surface: '#221E1C',
+    outline: '#7D726A',
+    text: '#F3EDE6',
+    textMuted: '#B3A89F',
+    sea: '#1B2426',
+    jrLine: '#574E47',
+    lines: ['#62403A', '#5E4F2E', '#3C4F39', '#344D53', '#3E4463', '#563E51', '#524F31'],
+  },
 };
-const LINE_COLORS = ['#E8BBAE', '#E6CE9C', '#B5CDB0', '#A9C8CF', '#B7BEDC', '#D6B9D0', '#CFCBA0'];
+
+type Palette = (typeof PALETTES)[MapTheme];
 
 /** Bigger stations appear at lower zoom. Later layers win label collisions. */
 const STATION_TIERS = [
@@ -32,12 +47,12 @@ function interpolateByZoom(...stops: (number | string)[]): ExpressionSpecificati
   return ['interpolate', ['linear'], ['zoom'], ...stops] as ExpressionSpecification;
 }
 
-function createLineLayers(): LayerSpecification[] {
+function createLineLayers(palette: Palette): LayerSpecification[] {
   const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
   const paletteColor: ExpressionSpecification = [
     'at',
-    ['%', ['get', 'lineId'], LINE_COLORS.length],
-    ['literal', LINE_COLORS],
+    ['%', ['get', 'lineId'], palette.lines.length],
+    ['literal', palette.lines],
   ];
   return [
     // The data has no coastline. From afar, a wide stroke along the rails approximates the land.
@@ -47,7 +62,7 @@ function createLineLayers(): LayerSpecification[] {
       source: 'rail-lines',
       maxzoom: 8,
       layout,
-      paint: { 'line-color': COLORS.paper, 'line-width': interpolateByZoom(3, 7, 5, 20, 8, 130) },
+      paint: { 'line-color': palette.paper, 'line-width': interpolateByZoom(3, 7, 5, 20, 8, 130) },
     },
     {
       id: 'rail-lines',
@@ -55,14 +70,17 @@ function createLineLayers(): LayerSpecification[] {
       source: 'rail-lines',
       layout,
       paint: {
-        'line-color': ['case', ['get', 'isJr'], COLORS.jrLine, ['to-color', paletteColor]],
+        'line-color': ['case', ['get', 'isJr'], palette.jrLine, ['to-color', paletteColor]],
         'line-width': interpolateByZoom(4, 0.5, 10, 1.3, 13, 2.5, 17, 5),
       },
     },
   ];
 }
 
-function createStationLayers(tier: (typeof STATION_TIERS)[number]): LayerSpecification[] {
+function createStationLayers(
+  tier: (typeof STATION_TIERS)[number],
+  palette: Palette,
+): LayerSpecification[] {
   const filter: ExpressionSpecification = [
     'all',
     ['>=', LINE_COUNT, tier.minLineCount],
@@ -76,8 +94,8 @@ function createStationLayers(tier: (typeof STATION_TIERS)[number]): LayerSpecifi
       type: 'circle',
       paint: {
         'circle-radius': interpolateByZoom(5, tier.radius / 5, 14, tier.radius),
-        'circle-color': COLORS.surface,
-        'circle-stroke-color': COLORS.outline,
+        'circle-color': palette.surface,
+        'circle-stroke-color': palette.outline,
         'circle-stroke-width': interpolateByZoom(5, 0.5, 14, 1.25),
       },
     },
@@ -96,8 +114,8 @@ function createStationLayers(tier: (typeof STATION_TIERS)[number]): LayerSpecifi
         'symbol-sort-key': ['-', 0, LINE_COUNT],
       },
       paint: {
-        'text-color': tier.id === 'hub' ? COLORS.text : COLORS.textMuted,
-        'text-halo-color': COLORS.paper,
+        'text-color': tier.id === 'hub' ? palette.text : palette.textMuted,
+        'text-halo-color': palette.paper,
         'text-halo-width': 1.5,
       },
     },
@@ -105,7 +123,8 @@ function createStationLayers(tier: (typeof STATION_TIERS)[number]): LayerSpecifi
 }
 
 /** Returns a labelled rail map of Japan that needs no tile, glyph or sprite request. */
-export function createOfflineMapStyle(): StyleSpecification {
+export function createOfflineMapStyle(theme: MapTheme = 'light'): StyleSpecification {
+  const palette = PALETTES[theme];
   const { lines, stations } = loadRailNetwork();
   return {
     version: 8,
@@ -118,10 +137,10 @@ export function createOfflineMapStyle(): StyleSpecification {
       {
         id: 'background',
         type: 'background',
-        paint: { 'background-color': interpolateByZoom(6, COLORS.sea, 8, COLORS.paper) },
+        paint: { 'background-color': interpolateByZoom(6, palette.sea, 8, palette.paper) },
       },
-      ...createLineLayers(),
-      ...STATION_TIERS.flatMap(createStationLayers),
+      ...createLineLayers(palette),
+      ...STATION_TIERS.flatMap((tier) => createStationLayers(tier, palette)),
     ],
   };
 }

@@ -1,28 +1,25 @@
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import Settings from 'lucide-react-native/icons/settings';
+import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
+import { useContentIds } from '../core/data/use-paged-query';
 import { useRootNavigation } from '../core/navigation';
-import { LikedExperienceList, MyExperienceList } from '../features/experiences/MyExperienceLists';
 import { ModerationLink } from '../features/moderation/ModerationLink';
 import { ProfileSummary } from '../features/profiles/ProfileSummary';
-import { MyQuestionList } from '../features/questions/MyQuestionList';
-import { MyReplyList } from '../features/replies/MyReplyList';
+import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
+import { PagedList } from '../ui/list/PagedList';
+import { useTabListRef } from '../ui/list/use-tab-list-ref';
 import { Screen } from '../ui/Screen';
 import { SegmentTabs } from '../ui/SegmentTabs';
+import { MY_PAGE_SECTIONS, type MyPageSection } from './my-page-sections';
 
-const SECTIONS = [
-  { label: msg`My experiences`, List: MyExperienceList },
-  { label: msg`My questions`, List: MyQuestionList },
-  { label: msg`Liked`, List: LikedExperienceList },
-  { label: msg`My replies`, List: MyReplyList },
-] as const;
-
-export function MyPageScreen(): ReactNode {
+export const MyPageScreen = observer(function MyPageScreen(): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>(SECTIONS[0]);
+  const listRef = useTabListRef();
+  const [section, setSection] = useState<MyPageSection>(MY_PAGE_SECTIONS[0]);
+  const query = useContentIds(section.endpoint, {});
   return (
     <Screen
       title={t`My page`}
@@ -34,14 +31,31 @@ export function MyPageScreen(): ReactNode {
         />
       }
     >
-      <ProfileSummary />
-      <ModerationLink />
-      <SegmentTabs
-        options={SECTIONS.map((value) => ({ value, label: t(value.label) }))}
-        value={section}
-        onChange={setSection}
+      <PagedList
+        // One key for all sections, so that the tabs in the header keep their focus.
+        listKey="myPage"
+        listRef={listRef}
+        query={query}
+        header={
+          <>
+            <ProfileSummary />
+            <ModerationLink />
+            <SegmentTabs
+              options={MY_PAGE_SECTIONS.map((value) => ({ value, label: t(value.label) }))}
+              value={section}
+              onChange={setSection}
+            />
+          </>
+        }
+        renderItem={section.renderItem}
+        emptyState={
+          <EmptyState
+            icon={section.emptyIcon}
+            message={t(section.emptyMessage)}
+            action={section.emptyAction}
+          />
+        }
       />
-      <section.List />
     </Screen>
   );
-}
+});

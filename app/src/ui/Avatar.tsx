@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.full,
   },
-  initial: { color: LIGHT_COLORS.onAccent, fontWeight: '600' },
+  initial: { color: LIGHT_COLORS.surface, fontWeight: '600' },
 });

@@ -8,7 +8,7 @@ export function BrandMark({ size }: { size: number }): ReactNode {
     <Image
       source={brandMark}
       alt=""
-      tintColor={useColors().accent}
+      tintColor={useColors().brand}
       style={{ width: size, height: size }}
     />
   );

@@ -8,10 +8,10 @@ import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
-  primary: 'onAccent',
+  primary: 'onPrimary',
   secondary: 'text',
   plain: 'accent',
-  danger: 'onAccent',
+  danger: 'surface',
 } as const;
 
 interface ButtonProps {
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
-  primary: { backgroundColor: colors.accent },
+  primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surfaceMuted },
   plain: { minHeight: 44, paddingHorizontal: SPACE.md },
   danger: { backgroundColor: colors.danger },

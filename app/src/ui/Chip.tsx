@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { Icon } from './Icon';
 import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
@@ -15,6 +15,8 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
+  /** Makes the chip a cell of a grid, at least this wide. */
+  cellWidth?: DimensionValue;
 }
 
 export function Chip({
@@ -24,17 +26,19 @@ export function Chip({
   role = 'radio',
   icon,
   trailingIcon,
+  cellWidth,
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isCell = cellWidth !== undefined;
   const color = isSelected ? 'accent' : 'text';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={layoutStyles.shrinkable}
+      style={[layoutStyles.shrinkable, isCell && { flexBasis: cellWidth, flexGrow: 1 }]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isCell && styles.cell, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text
           variant="label"
@@ -55,11 +59,13 @@ export interface ChipOption<Value> {
   icon?: LucideIcon;
 }
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   label: string;
   options: ChipOption<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
+  /** Sets the options in equal columns. An option without a value takes a whole row. */
+  isGrid?: boolean;
 }
 
 /** A choice of one among a few short options. */
@@ -68,7 +74,15 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
+  isGrid,
 }: ChipGroupProps<Value>): ReactNode {
+  // Four columns, or two with large text. The remainder leaves room for the gaps.
+  const columnWidth = useWindowDimensions().fontScale > 1.4 ? '40%' : '21%';
+
+  function getCellWidth(option: ChipOption<Value>): DimensionValue {
+    return option.value ? columnWidth : '100%';
+  }
+
   return (
     <Row role="radiogroup" aria-label={label} isWrapping style={useStyles().group}>
       {options.map((option) => (
@@ -76,6 +90,7 @@ export function ChipGroup<Value>({
           key={option.label}
           label={option.label}
           icon={option.icon}
+          cellWidth={isGrid ? getCellWidth(option) : undefined}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -99,6 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
+  cell: { paddingHorizontal: 0 },
+  selected: { borderColor: colors.brand, backgroundColor: colors.accentMuted },
   regular: { fontWeight: '400' },
 }));

@@ -8,8 +8,8 @@ import { Touchable } from './Touchable';
 const ICON_COLORS = {
   plain: 'text',
   muted: 'textMuted',
-  filled: 'onAccent',
-  floating: 'onAccent',
+  filled: 'onPrimary',
+  floating: 'onPrimary',
 } as const;
 
 interface IconButtonProps {
@@ -53,7 +53,7 @@ export function IconButton({
 
 const useStyles = createThemedStyles((colors) => ({
   button: { alignItems: 'center', borderRadius: RADIUS.full },
-  filled: { backgroundColor: colors.accent },
+  filled: { backgroundColor: colors.primary },
   disabled: { backgroundColor: colors.divider },
   floating: {
     position: 'absolute',

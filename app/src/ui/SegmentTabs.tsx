@@ -56,5 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
-  selected: { borderBottomColor: colors.accent },
+  selected: { borderBottomColor: colors.brand },
 }));

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { TYPOGRAPHY, useColors } from './theme';
 import type { ColorName } from './tokens';
 
@@ -19,10 +24,19 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      // These keep a lone character off the last line on iOS and Android. index.html does it in browsers.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={isCentered ? 'balanced' : 'highQuality'}
       {...props}
       style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPOGRAPHY, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  centered: {
+    textAlign: 'center',
+    ...Platform.select({ web: { textWrap: 'balance', wordBreak: 'auto-phrase' } }),
+  },
+});

@@ -67,6 +67,7 @@ export function FeedFilterChip({ name, filters, onChange }: FeedFilterChipProps)
     <FilterChip<string | number>
       label={t(FILTERS[name].label)}
       options={FILTERS[name].getOptions(i18n)}
+      isGrid={name === 'authorMbti'}
       value={filters[name]}
       onChange={(value) => onChange({ ...filters, [name]: value })}
     />

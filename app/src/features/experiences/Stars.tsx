@@ -11,8 +11,16 @@ export function Stars({ level }: { level: number }): ReactNode {
   return (
     <Row accessible role="img" aria-label={t`Satisfaction ${level} of 5`}>
       {SATISFACTION_LEVELS.map((starLevel) => {
-        const color = starLevel <= level ? 'star' : 'divider';
-        return <Icon key={starLevel} icon={Star} size={18} color={color} fill={color} />;
+        const isFilled = starLevel <= level;
+        return (
+          <Icon
+            key={starLevel}
+            icon={Star}
+            size={18}
+            color={isFilled ? 'starOutline' : 'divider'}
+            fill={isFilled ? 'star' : 'divider'}
+          />
+        );
       })}
     </Row>
   );
@@ -39,7 +47,7 @@ export function StarInput({ label, value = 0, onChange }: StarInputProps): React
           <Icon
             icon={Star}
             size={34}
-            color={level <= value ? 'star' : 'outline'}
+            color={level <= value ? 'starOutline' : 'outline'}
             fill={level <= value ? 'star' : undefined}
           />
         </Touchable>

@@ -35,7 +35,7 @@ export function InboxButton(): ReactNode {
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.badge}>
-          <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.2} style={styles.count}>
+          <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.2} style={styles.count}>
             {badge}
           </Text>
         </View>
@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.primary,
     pointerEvents: 'none',
   },
   count: { fontSize: 11, lineHeight: BADGE_SIZE },

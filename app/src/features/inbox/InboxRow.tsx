@@ -83,6 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
     width: SPACE.sm,
     height: SPACE.sm,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.brand,
   },
 }));

@@ -43,7 +43,7 @@ export function ProfileFields({
         autoComplete="off"
         autoCapitalize="none"
       />
-      <ChipField control={control} name="mbti" label={t`MBTI type`} options={mbtiOptions} />
+      <ChipField control={control} name="mbti" label={t`MBTI type`} options={mbtiOptions} isGrid />
     </>
   );
 }

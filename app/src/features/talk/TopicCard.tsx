@@ -71,7 +71,7 @@ export const TopicCard = observer(function TopicCard({
           <Icon
             icon={Star}
             size={24}
-            color={isStarred ? 'star' : 'outline'}
+            color={isStarred ? 'starOutline' : 'outline'}
             fill={isStarred ? 'star' : undefined}
           />
         </Touchable>

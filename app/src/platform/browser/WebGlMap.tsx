@@ -27,9 +27,10 @@ function createMap(container: HTMLElement, { label, styleUrl, camera }: MapViewP
 }
 
 export function WebGlMap(props: MapViewProps): ReactNode {
-  const { camera, animationMs, markers } = props;
+  const { styleUrl, camera, animationMs, markers } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const appliedCamera = useRef(camera);
+  const appliedStyleUrl = useRef(styleUrl);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
 
   const reportFailure = useEffectEvent(props.onFailure);
@@ -69,6 +70,12 @@ export function WebGlMap(props: MapViewProps): ReactNode {
     appliedCamera.current = camera;
     loadedMap.flyTo({ ...toCameraOptions(camera), duration: animationMs });
   }, [loadedMap, camera, animationMs]);
+
+  useEffect(() => {
+    if (!loadedMap || styleUrl === appliedStyleUrl.current) return;
+    appliedStyleUrl.current = styleUrl;
+    loadedMap.setStyle(styleUrl);
+  }, [loadedMap, styleUrl]);
 
   return (
     <div ref={containerRef} style={{ position: 'absolute', inset: 0 }}>

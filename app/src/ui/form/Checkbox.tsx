@@ -24,7 +24,7 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
       style={[layoutStyles.row, styles.row]}
     >
       <View style={[styles.box, isChecked && styles.checked]}>
-        {isChecked && <Icon icon={Check} size={18} color="onAccent" />}
+        {isChecked && <Icon icon={Check} size={18} color="onPrimary" />}
       </View>
       <Text style={layoutStyles.flexible}>{label}</Text>
     </Touchable>
@@ -43,5 +43,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.tag,
     backgroundColor: colors.surface,
   },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  checked: { borderColor: colors.brand, backgroundColor: colors.primary },
 }));

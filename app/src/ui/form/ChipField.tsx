@@ -15,6 +15,7 @@ interface ChipFieldProps<Values extends FieldValues, Name extends Path<Values>> 
   name: Name;
   label: string;
   options: ChipOption<PathValue<Values, Name>>[];
+  isGrid?: boolean;
 }
 
 export function ChipField<Values extends FieldValues, Name extends Path<Values>>({
@@ -22,12 +23,19 @@ export function ChipField<Values extends FieldValues, Name extends Path<Values>>
   name,
   label,
   options,
+  isGrid,
 }: ChipFieldProps<Values, Name>): ReactNode {
   const { t } = useLingui();
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} error={fieldState.error && t`Choose one`}>
-      <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+      <ChipGroup
+        label={label}
+        options={options}
+        isGrid={isGrid}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

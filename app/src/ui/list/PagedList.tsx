@@ -24,6 +24,8 @@ interface PagedListProps<Item> {
   emptyState: ReactElement;
   /** Scrolls with the list, and stays while it loads. */
   header?: ReactElement;
+  /** The list remounts at its top when this changes. Defaults to the query's key. */
+  listKey?: string;
   listRef?: Ref<FlatList<Item>>;
   /** Called on pull to refresh, to reload what the header shows. */
   onRefresh?(): void;
@@ -40,6 +42,7 @@ export const PagedList = observer(function PagedList<Item extends ListItem>({
   renderItem,
   emptyState,
   header,
+  listKey = query.key,
   listRef,
   onRefresh,
   onContentSizeChange,
@@ -80,7 +83,7 @@ export const PagedList = observer(function PagedList<Item extends ListItem>({
     <>
       {items && error && <RefetchError isFetching={isFetching} onRetry={query.retryFetch} />}
       <FlatList
-        key={query.key}
+        key={listKey}
         ref={listRef}
         data={items}
         keyExtractor={getItemKey}

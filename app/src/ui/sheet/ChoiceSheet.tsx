@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { ChipGroup, type ChipOption } from '../Chip';
+import { ChipGroup, type ChipGroupProps } from '../Chip';
 import { Sheet } from './Sheet';
 import { useSheet } from './SheetProvider';
 
-export interface ChoiceProps<Value> {
-  label: string;
-  options: ChipOption<Value>[];
+export interface ChoiceProps<Value> extends ChipGroupProps<Value> {
   value: Value;
-  onChange(value: Value): void;
 }
 
 /** Picks one option and closes. */

@@ -62,7 +62,7 @@ export const PinPicker = observer(function PinPicker({
                 onFailure={reportFailure}
               />
               <View style={[StyleSheet.absoluteFill, styles.pin]}>
-                <Icon icon={MapPin} size={PIN_SIZE} color="onAccent" fill="accent" />
+                <Icon icon={MapPin} size={PIN_SIZE} color="onPrimary" fill="primary" />
               </View>
             </>
           ) : (

@@ -21,7 +21,7 @@ export function SpotPin({ spot, showsName }: { spot: Spot; showsName: boolean })
       </View>
       {spot.featured && (
         <View style={styles.featured}>
-          <Icon icon={Crown} size={11} color="onAccent" fill="onAccent" />
+          <Icon icon={Crown} size={11} color="onPrimary" fill="onPrimary" />
         </View>
       )}
       {showsName && (
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     padding: 3,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.primary,
   },
   labelFrame: {
     position: 'absolute',

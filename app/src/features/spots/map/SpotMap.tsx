@@ -1,6 +1,7 @@
+import { getThemedStyleUrl } from '@atobanashi/contract/core/map-style';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { useApp } from '../../../core/context';
 import type { MapViewProps } from '../../../platform/map';
 import { createThemedStyles } from '../../../ui/theme';
@@ -13,12 +14,13 @@ type SpotMapProps = Pick<MapViewProps, 'camera' | 'markers' | 'onCameraChange' |
 export function SpotMap(props: SpotMapProps): ReactNode {
   const { t } = useLingui();
   const { config, platform } = useApp();
+  const theme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <View style={useStyles().container}>
       <platform.MapView
         {...props}
         label={t`Map`}
-        styleUrl={config.mapStyleUrl}
+        styleUrl={getThemedStyleUrl(config.mapStyleUrl, theme)}
         animationMs={useReducedMotion() ? 0 : ANIMATION_MS}
       />
     </View>
