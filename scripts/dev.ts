@@ -37,7 +37,8 @@ Atobanashi
 
 Sign-in codes are printed here. "npm run sample" adds sample posts. Ctrl-C stops.
 `);
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const requireFromApp = createRequire(new URL('../app/package.json', import.meta.url));
+  const expoCli = requireFromApp.resolve('expo/bin/cli');
   superviseChild(
     spawn(process.execPath, [expoCli, 'start', '--dev-client', '--port', appPort], {
       cwd: 'app',
