@@ -16,7 +16,11 @@ const inbox = await startSmtpInbox({
 const server = await startTestServer({
   settings: { LOG_LEVEL: 'silent' },
   dependencies: {
-    mailer: createSmtpMailer({ smtpUrl: inbox.url, mailFrom: 'test@atobanashi.example' }),
+    mailer: createSmtpMailer({
+      smtpUrl: inbox.url,
+      smtpTimeoutMs: 30_000,
+      mailFrom: 'test@atobanashi.example',
+    }),
   },
 });
 const guest = new ApiClient(server.url);

@@ -1,9 +1,11 @@
 import { isIP } from 'node:net';
 import { parseHttpUrl } from '@atobanashi/contract/core/http-url';
 import { DEFAULT_MAP_STYLE_URL } from '@atobanashi/contract/core/map-style';
+import { HEARTBEAT_INTERVAL_MS } from '@atobanashi/contract/live';
 import ipaddr from 'ipaddr.js';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { number, object, string, ValidationError, type InferType } from 'yup';
+import { HOUR_MS } from './clock';
 
 /** A fault that the operator must correct. Entry points print its message without a stack trace. */
 export class SetupError extends Error {}
@@ -39,6 +41,10 @@ function extractAddress(mailbox: string): string {
 }
 
 const requiredSetting = string().trim().required('${path} is not set');
+const integerSetting = number().typeError('${path} must be a number').integer();
+const portSetting = integerSetting.min(0).max(65535);
+// The minimum catches a value that was meant as seconds.
+const millisecondsSetting = integerSetting.min(100).max(HOUR_MS);
 
 // Messages never quote a value, because several settings hold secrets.
 const settingsSchema = object({
@@ -59,8 +65,14 @@ const settingsSchema = object({
   OPERATOR_NAME: string().trim(),
   OPERATOR_ADDRESS: string().trim(),
   HOST: string().trim().default('127.0.0.1'),
-  PORT: number().typeError('${path} must be a number').integer().min(0).max(65535).default(3000),
-  DATABASE_POOL_SIZE: number().typeError('${path} must be a number').integer().min(1).default(10),
+  PORT: portSetting.default(3000),
+  METRICS_PORT: portSetting,
+  DATABASE_POOL_SIZE: integerSetting.min(1).default(10),
+  DATABASE_QUEUE_SIZE: integerSetting.min(1).default(1000),
+  DATABASE_TIMEOUT_MS: millisecondsSetting.default(10_000),
+  SMTP_TIMEOUT_MS: millisecondsSetting.default(8000),
+  SOCKET_HEARTBEAT_MS: millisecondsSetting.default(HEARTBEAT_INTERVAL_MS),
+  SHUTDOWN_TIMEOUT_MS: millisecondsSetting.default(15_000),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
   MAP_STYLE_URL: string().trim().default(DEFAULT_MAP_STYLE_URL),
   MAP_ORIGINS: string()
@@ -86,7 +98,11 @@ const settingsSchema = object({
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
+  /** How many queries may wait for a connection. */
+  databaseQueueSize: number;
+  databaseTimeoutMs: number;
   smtpUrl: string;
+  smtpTimeoutMs: number;
   mailFrom: string;
   /** The address that members write to, for example to appeal a suspension. */
   contactEmail: string;
@@ -97,6 +113,10 @@ export interface Config {
   trustedProxies: string[];
   host: string;
   port: number;
+  /** Undefined if metrics are off. */
+  metricsPort: number | undefined;
+  socketHeartbeatMs: number;
+  shutdownTimeoutMs: number;
   logLevel: string;
   mapStyleUrl: string;
   /** The hosts that the style loads from, besides its own. Empty if the operator named none. */
@@ -124,7 +144,10 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
+    databaseQueueSize: settings.DATABASE_QUEUE_SIZE,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     smtpUrl: settings.SMTP_URL,
+    smtpTimeoutMs: settings.SMTP_TIMEOUT_MS,
     mailFrom: settings.MAIL_FROM,
     contactEmail: settings.CONTACT_EMAIL ?? extractAddress(settings.MAIL_FROM),
     operatorName: settings.OPERATOR_NAME,
@@ -133,6 +156,9 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     trustedProxies: parseProxies(settings.TRUST_PROXY),
     host: settings.HOST,
     port: settings.PORT,
+    metricsPort: settings.METRICS_PORT,
+    socketHeartbeatMs: settings.SOCKET_HEARTBEAT_MS,
+    shutdownTimeoutMs: settings.SHUTDOWN_TIMEOUT_MS,
     logLevel: settings.LOG_LEVEL,
     mapStyleUrl: settings.MAP_STYLE_URL,
     mapOrigins: splitList(settings.MAP_ORIGINS),

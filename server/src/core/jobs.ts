@@ -1,5 +1,6 @@
-import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
-import { createPool } from './database/pool';
+import { setTimeout } from 'node:timers/promises';
+import { Logger, parseCronItems, run, type ParsedCronItem, type TaskList } from 'graphile-worker';
+import { createPool, getTimeoutOptions } from './database/pool';
 import type { Services } from './services';
 
 export interface Job {
@@ -12,6 +13,7 @@ export interface Job {
 
 const CONCURRENCY = 2;
 const MAX_SCHEDULED_ATTEMPTS = 3;
+const RESTART_DELAY_MS = 1000;
 
 function createTaskList(services: Services, jobs: Job[]): TaskList {
   async function runJob(job: Job, payload: unknown): Promise<void> {
@@ -26,31 +28,65 @@ function createTaskList(services: Services, jobs: Job[]): TaskList {
   );
 }
 
-/** Starts running `jobs` from the queue in PostgreSQL. Returns a function that stops it. */
-export async function startJobRunner(
-  services: Services,
-  jobs: Job[],
-): Promise<() => Promise<void>> {
+function createCronItems(jobs: Job[]): ParsedCronItem[] {
+  const options = { maxAttempts: MAX_SCHEDULED_ATTEMPTS };
+  return parseCronItems(
+    jobs.flatMap(({ name, schedule }) =>
+      schedule ? [{ task: name, match: schedule, options }] : [],
+    ),
+  );
+}
+
+/** Runs until `signal` aborts, or until the runner stops because it could not record a result. */
+async function runJobs(services: Services, jobs: Job[], signal: AbortSignal): Promise<void> {
   const { config, log } = services;
-  const pgPool = createPool(config.databaseUrl, { max: CONCURRENCY + 1 });
-  const runner = await run({
-    pgPool,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    logger: new Logger(
-      () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
-    ),
-    taskList: createTaskList(services, jobs),
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) =>
-        schedule
-          ? [{ task: name, match: schedule, options: { maxAttempts: MAX_SCHEDULED_ATTEMPTS } }]
-          : [],
-      ),
-    ),
+  const pgPool = createPool(config.databaseUrl, {
+    max: CONCURRENCY + 1,
+    ...getTimeoutOptions(config.databaseTimeoutMs),
   });
-  return async () => {
-    await runner.stop();
+  try {
+    const runner = await run({
+      pgPool,
+      concurrency: CONCURRENCY,
+      noHandleSignals: true,
+      // Unbatched, a failure to record a result is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      logger: new Logger(
+        () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
+      ),
+      taskList: createTaskList(services, jobs),
+      parsedCronItems: createCronItems(jobs),
+    });
+    // `stop` rejects only if the runner is already stopping.
+    const stopRunner = (): void => void runner.stop().catch(() => undefined);
+    if (signal.aborted) stopRunner();
+    signal.addEventListener('abort', stopRunner);
+    await runner.promise.finally(() => signal.removeEventListener('abort', stopRunner));
+  } finally {
     await pgPool.end();
+  }
+}
+
+/**
+ * Starts running `jobs` from the queue in PostgreSQL, and restarts after an outage. Returns a
+ * function that stops, once the jobs in progress have finished.
+ */
+export function startJobRunner(services: Services, jobs: Job[]): () => Promise<void> {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  async function runUntilAborted(): Promise<void> {
+    while (!signal.aborted) {
+      await runJobs(services, jobs, signal).catch((error: unknown) =>
+        services.log.warn({ err: error }, 'Job runner failed'),
+      );
+      if (!signal.aborted) await setTimeout(RESTART_DELAY_MS);
+    }
+  }
+
+  const completion = runUntilAborted();
+  return () => {
+    controller.abort();
+    return completion;
   };
 }

@@ -1,13 +1,12 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Config } from '../config';
-import { createPreparingPool } from './pool';
+import { createPreparingPool, type PoolConfig } from './pool';
 import type { DB } from './schema.generated';
 
 export type Database = Kysely<DB>;
 
-export function createDatabase(config: Pick<Config, 'databaseUrl' | 'databasePoolSize'>): Database {
-  const pool = createPreparingPool(config.databaseUrl, config.databasePoolSize);
+export function createDatabase(config: PoolConfig): Database {
+  const pool = createPreparingPool(config);
   return new Kysely<DB>({ dialect: new PostgresDialect({ pool }) });
 }
 

@@ -20,13 +20,20 @@ function removeFromIndex(index: ConnectionIndex, key: string, connection: Connec
   if (connections?.size === 0) index.delete(key);
 }
 
-/** The authenticated sockets of this process, indexed by audience. */
+/** The sockets of this process, indexed by audience. */
 export class ConnectionRegistry {
   private readonly connections = new Set<Connection>();
   private readonly byUserId: ConnectionIndex = new Map();
   private readonly byWatchedId: ConnectionIndex = new Map();
+  private readonly pendingByUserId: ConnectionIndex = new Map();
+
+  /** Adds a connection whose session is still being read. It is in no audience, but can be revoked. */
+  addPendingConnection(connection: Connection): void {
+    addToIndex(this.pendingByUserId, connection.userId, connection);
+  }
 
   addConnection(connection: Connection): void {
+    removeFromIndex(this.pendingByUserId, connection.userId, connection);
     this.connections.add(connection);
     addToIndex(this.byUserId, connection.userId, connection);
   }
@@ -35,12 +42,17 @@ export class ConnectionRegistry {
     this.setWatchedIds(connection, []);
     this.connections.delete(connection);
     removeFromIndex(this.byUserId, connection.userId, connection);
+    removeFromIndex(this.pendingByUserId, connection.userId, connection);
   }
 
   setWatchedIds(connection: Connection, ids: string[]): void {
     for (const id of connection.watchedIds) removeFromIndex(this.byWatchedId, id, connection);
     for (const id of ids) addToIndex(this.byWatchedId, id, connection);
     connection.watchedIds = ids;
+  }
+
+  findRevocableConnections(userId: string): Connection[] {
+    return [...(this.byUserId.get(userId) ?? []), ...(this.pendingByUserId.get(userId) ?? [])];
   }
 
   findConnections(audience: Audience): Connection[] {

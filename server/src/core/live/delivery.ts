@@ -41,13 +41,11 @@ export async function deliverNotifications(
   const eventNotifications: EventNotification[] = [];
   for (const notification of notifications) {
     if ('revokedSessionId' in notification) {
-      for (const { socket, sessionId } of registry.findConnections({
-        userIds: [notification.userId],
-      })) {
+      for (const { socket, sessionId } of registry.findRevocableConnections(notification.userId)) {
         if (sessionId === notification.revokedSessionId) socket.close(CLOSE_CODES.unauthorized);
       }
     } else if ('deletedUserId' in notification) {
-      for (const { socket } of registry.findConnections({ userIds: [notification.deletedUserId] }))
+      for (const { socket } of registry.findRevocableConnections(notification.deletedUserId))
         socket.close(CLOSE_CODES.accountDeleted);
     } else if (registry.findConnections(notification.audience).length > 0) {
       eventNotifications.push(notification);

@@ -13,4 +13,7 @@ export interface EventNotification {
 export type LiveNotification =
   EventNotification | { userId: string; revokedSessionId: string } | { deletedUserId: string };
 
+/** Published in place of the notifications that a process had to discard. */
+export const NOTIFICATIONS_LOST = 'lost';
+
 export type PublishNotification = (notification: LiveNotification) => void;

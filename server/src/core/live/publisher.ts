@@ -1,13 +1,15 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import type { PublishNotification } from './notification';
+import { NOTIFICATIONS_LOST, type PublishNotification } from './notification';
 
 export const LIVE_CHANNEL = 'live';
 
 const BATCH_INTERVAL_MS = 25;
 // PostgreSQL refuses a NOTIFY payload of 8,000 bytes or more.
 const MAX_PAYLOAD_BYTES = 7900;
+const RETRY_DELAY_MS = 500;
+export const MAX_UNSENT_PAYLOADS = 200;
 
 interface Publisher {
   publishNotification: PublishNotification;
@@ -33,16 +35,25 @@ function packPayloads(values: string[]): string[] {
 /** Sends notifications in batches, because a NOTIFY inside each write would serialise commits. */
 export function createPublisher(db: Database, log: Pick<FastifyBaseLogger, 'warn'>): Publisher {
   let pendingValues: string[] = [];
+  let unsentPayloads: string[] = [];
   let timer: NodeJS.Timeout | undefined;
   let lastFlush = Promise.resolve();
 
+  function scheduleRetry(payloads: string[], error: unknown): void {
+    log.warn({ err: error }, 'Publishing live notifications failed');
+    unsentPayloads =
+      payloads.length > MAX_UNSENT_PAYLOADS ? [JSON.stringify(NOTIFICATIONS_LOST)] : payloads;
+    timer ??= setTimeout(flushNotifications, RETRY_DELAY_MS).unref();
+  }
+
   async function sendPendingValues(): Promise<void> {
-    const payloads = packPayloads(pendingValues);
+    const payloads = [...unsentPayloads, ...packPayloads(pendingValues)];
+    unsentPayloads = [];
     pendingValues = [];
     if (payloads.length === 0) return;
     await sql`SELECT pg_notify(${LIVE_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload`
       .execute(db)
-      .catch((error: unknown) => log.warn({ err: error }, 'Live notifications were dropped'));
+      .catch((error: unknown) => scheduleRetry(payloads, error));
   }
 
   function flushNotifications(): Promise<void> {

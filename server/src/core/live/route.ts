@@ -4,27 +4,42 @@ import type { FastifyInstance } from 'fastify';
 import type { RouteContext } from '../http/router';
 import { ConnectionRegistry } from './connections';
 import { deliverNotifications } from './delivery';
+import { NOTIFICATIONS_LOST } from './notification';
 import { serveSocket } from './socket';
-import { startSubscriber } from './subscriber';
+import { startSubscriber, type Subscriber } from './subscriber';
 
-const MAX_MESSAGE_BYTES = 8 * 1024;
+const SOCKET_OPTIONS = {
+  maxPayload: 8 * 1024,
+  // A phone without signal never completes the closing handshake, and must not delay a shutdown.
+  closeTimeout: 2000,
+};
 
 export async function registerLiveRoute(
   app: FastifyInstance,
   context: RouteContext,
-): Promise<void> {
+): Promise<Subscriber> {
   const registry = new ConnectionRegistry();
   let lastDelivery = Promise.resolve();
 
   // A client that may have missed an event is disconnected, because it refetches on reconnecting.
   function closeAllSockets(): void {
-    for (const { socket } of registry.findConnections('everyone'))
-      socket.close(CLOSE_CODES.tryAgainLater);
+    for (const socket of app.websocketServer.clients) socket.close(CLOSE_CODES.tryAgainLater);
   }
+
+  await app.register(websocket, {
+    options: SOCKET_OPTIONS,
+    preClose: async () => closeAllSockets(),
+    // A malformed frame is the client's fault, and no error of the server.
+    errorHandler(error, socket) {
+      context.log.debug({ err: error }, 'Socket failed');
+      socket.terminate();
+    },
+  });
 
   const subscriber = await startSubscriber(context, {
     onDisconnect: closeAllSockets,
     onNotifications(notifications) {
+      if (notifications === NOTIFICATIONS_LOST) return closeAllSockets();
       lastDelivery = lastDelivery
         .then(() => deliverNotifications(context.db, registry, notifications))
         .catch((error: unknown) => {
@@ -35,9 +50,9 @@ export async function registerLiveRoute(
   });
   app.addHook('onClose', () => subscriber.close());
 
-  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   app.get(LIVE_PATH, { websocket: true }, (socket) => {
-    if (subscriber.isListening()) serveSocket(socket, context.sessions, registry);
+    if (subscriber.isListening()) serveSocket(socket, context, registry);
     else socket.close(CLOSE_CODES.tryAgainLater);
   });
+  return subscriber;
 }

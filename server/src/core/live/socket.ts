@@ -1,14 +1,13 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
 import {
   CLOSE_CODES,
-  HEARTBEAT_INTERVAL_MS,
   MAX_WATCHED_IDS,
   type ClientMessage,
   type ServerMessage,
 } from '@atobanashi/contract/live';
 import type { WebSocket } from '@fastify/websocket';
 import { assertAccess } from '../http/access';
-import type { Sessions } from '../sessions';
+import type { RouteContext } from '../http/router';
 import type { Connection, ConnectionRegistry } from './connections';
 import { sendToSocket } from './delivery';
 
@@ -40,11 +39,12 @@ function getCloseCode(authError: unknown): number {
 /** Runs the protocol on one socket, and drops the socket if it is silent or floods. */
 export function serveSocket(
   socket: WebSocket,
-  sessions: Sessions,
+  { config, sessions }: RouteContext,
   registry: ConnectionRegistry,
 ): void {
   let connection: Connection | undefined;
   let hasSentToken = false;
+  let isReady = false;
   let hasAnsweredPing = true;
   let messageCount = 0;
 
@@ -54,18 +54,21 @@ export function serveSocket(
     hasAnsweredPing = false;
     messageCount = 0;
     socket.ping();
-  }, HEARTBEAT_INTERVAL_MS);
+  }, config.socketHeartbeatMs);
 
   function sendMessage(message: ServerMessage): void {
     sendToSocket(socket, JSON.stringify(message));
   }
 
   async function authenticateSocket(token: string): Promise<void> {
-    const viewer = await sessions.loadViewer(sessions.verifyToken(token));
-    assertAccess(viewer, 'member');
+    const claims = sessions.verifyToken(token);
+    connection = { socket, userId: claims.accountId, sessionId: claims.sessionId, watchedIds: [] };
+    // A sign-out may be announced after PostgreSQL has read the session and before its answer arrives.
+    registry.addPendingConnection(connection);
+    assertAccess(await sessions.loadViewer(claims), 'member');
     if (socket.readyState !== socket.OPEN) return;
     clearTimeout(authTimer);
-    connection = { socket, userId: viewer.id, sessionId: viewer.sessionId, watchedIds: [] };
+    isReady = true;
     registry.addConnection(connection);
     sendMessage({ type: 'ready' });
   }
@@ -76,19 +79,23 @@ export function serveSocket(
       authenticateSocket(message.token).catch((error: unknown) =>
         socket.close(getCloseCode(error)),
       );
-    } else if (message?.type === 'watch' && connection) {
+    } else if (message?.type === 'watch' && isReady && connection) {
       registry.setWatchedIds(connection, message.ids);
-    } else if (message?.type === 'ping' && connection) {
+    } else if (message?.type === 'ping' && isReady) {
       sendMessage({ type: 'pong' });
     } else {
       socket.close(CLOSE_CODES.policyViolation);
     }
   }
 
-  socket.on('message', (data) => {
+  function countMessage(): void {
     messageCount += 1;
     if (messageCount > MAX_MESSAGES_PER_HEARTBEAT) socket.terminate();
-    else handleMessage(parseClientMessage(data.toString()));
+  }
+
+  for (const eventName of ['message', 'ping', 'pong']) socket.on(eventName, countMessage);
+  socket.on('message', (data) => {
+    if (socket.readyState === socket.OPEN) handleMessage(parseClientMessage(data.toString()));
   });
   socket.on('pong', () => (hasAnsweredPing = true));
   socket.on('close', () => {

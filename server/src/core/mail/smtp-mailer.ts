@@ -2,7 +2,6 @@ import { createTransport, type Transporter } from 'nodemailer';
 import type { Config } from '../config';
 import type { Mailer } from './mailer';
 
-const TIMEOUT_MS = 5000;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 /** Returns a transport that requires TLS unless the relay is on loopback. It connects for each mail. */
@@ -13,22 +12,26 @@ export function createSmtpTransport(smtpUrl: string): Transporter {
     requireTLS: !isLoopback,
     // A local relay usually offers STARTTLS with a self-signed certificate, which would fail.
     ignoreTLS: isLoopback,
-    dnsTimeout: TIMEOUT_MS,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
   });
 }
 
 export function createSmtpMailer({
   smtpUrl,
+  smtpTimeoutMs,
   mailFrom,
-}: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+}: Pick<Config, 'smtpUrl' | 'smtpTimeoutMs' | 'mailFrom'>): Mailer {
   const transport = createSmtpTransport(smtpUrl);
   return {
     async sendMail({ to, subject, text }) {
-      // An address object is never parsed as a list of recipients.
-      await transport.sendMail({ from: mailFrom, to: { name: '', address: to }, subject, text });
+      await transport.sendMail({
+        from: mailFrom,
+        // An address object is never parsed as a list of recipients.
+        to: { name: '', address: to },
+        subject,
+        text,
+        // One deadline for the whole exchange, because every received byte restarts an idle timeout.
+        signal: AbortSignal.timeout(smtpTimeoutMs),
+      });
     },
   };
 }

@@ -87,6 +87,8 @@ export const sendDigestJob: Job = {
       const { db, now } = transaction;
       await acquireLock(db, DIGEST_QUOTA.key);
       if (!(await isDigestDue(transaction))) return;
+      // The transaction is idle while the mail is sent, which may outlast the pool's timeout.
+      await sql`SET LOCAL idle_in_transaction_session_timeout = '10min'`.execute(db);
       if (!(await mailModerators(services, transaction))) return;
       await recordQuotaUsage(transaction, [DIGEST_QUOTA]);
       await db
