@@ -29,7 +29,11 @@ export async function connectLive(member: MemberClient, watchedIds: string[] = [
   async function waitForMessage(expectedFields: Partial<ServerMessage>) {
     const isMatch = (message: ServerMessage) =>
       Object.entries(expectedFields).every(([name, value]) => Reflect.get(message, name) === value);
-    while (!messages.some(isMatch)) await once(socket, 'message');
+    while (!messages.some(isMatch)) {
+      if (socket.readyState === socket.CLOSED)
+        throw new Error(`The socket closed with code ${await closeCode}`);
+      await Promise.race([once(socket, 'message'), closeCode]);
+    }
     return messages.find(isMatch);
   }
 
