@@ -36,7 +36,7 @@ export const TROUBLE_LABELS: Record<TroubleTag, MessageDescriptor> = {
   noShow: msg`No-show`,
   unlikePhotos: msg`Unlike the photos`,
   scam: msg`Solicitation or scam`,
-  onlySex: msg`Only after sex`,
+  onlySex: msg`Only wanted sex`,
   attached: msg`Already attached`,
 };
 
