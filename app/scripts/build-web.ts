@@ -11,6 +11,9 @@ import { runExpo } from './run-expo';
 
 const OUTPUT_DIRECTORY = 'dist';
 const COMPRESSIBLE_FILE = /\.(css|html|ico|js|json|mjs|svg|webmanifest)$/;
+const SCRIPT_FILE = /\.m?js$/;
+/** The chunk that the app loads after its first screen, so that Talk works offline. */
+const PRELOADED_CHUNK = /^DeckScreen-/;
 
 async function listOutputFiles(): Promise<string[]> {
   const entries = await readdir(OUTPUT_DIRECTORY, { recursive: true, withFileTypes: true });
@@ -35,8 +38,17 @@ async function createPrecacheEntry(file: string): Promise<PrecacheEntry> {
   return { url, revision: createHash('sha256').update(content).digest('hex') };
 }
 
+/** Leaves out the on-demand scripts. Once used, they are in the browser's HTTP cache. */
+async function listPrecachedFiles(): Promise<string[]> {
+  const html = await readFile(path.join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
+  return (await listOutputFiles()).filter((file) => {
+    const name = path.basename(file);
+    return !SCRIPT_FILE.test(name) || html.includes(name) || PRELOADED_CHUNK.test(name);
+  });
+}
+
 async function buildServiceWorker(): Promise<void> {
-  const files = await listOutputFiles();
+  const files = await listPrecachedFiles();
   const precacheEntries = await Promise.all(files.map(createPrecacheEntry));
   await build({
     entryPoints: ['src/entry/service-worker.ts'],

@@ -5,7 +5,7 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
 
 declare const self: { skipWaiting(): Promise<void> };
-/** Every file of the build. `scripts/build-web.ts` defines it. */
+/** The files that the app needs offline. `scripts/build-web.ts` defines it. */
 declare const PRECACHE_ENTRIES: PrecacheEntry[];
 
 /** Matches the path and query of `/`, `/app` and `/app/*`. Other pages belong to the server. */
