@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useContext, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRootNavigation } from '../core/navigation';
 import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { layoutStyles, Row } from './Layout';
 import { StatusBanners } from './StatusBanners';
 import { Text } from './Text';
@@ -88,18 +89,13 @@ export function ScrollBody({
   ref,
   children,
 }: {
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
   children: ReactNode;
 }): ReactNode {
   return (
-    <ScrollView
-      ref={ref}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useStyles().body}
-    >
+    <KeyboardScrollView ref={ref} tabIndex={0} contentContainerStyle={useStyles().body}>
       {children}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

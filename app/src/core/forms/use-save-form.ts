@@ -9,6 +9,7 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Platform } from 'react-native';
 import type { AnyObjectSchema, ISchema } from 'yup';
 
 export interface SaveFormOptions<Values extends FieldValues> {
@@ -35,6 +36,8 @@ export function useSaveForm<Values extends FieldValues>({
   const form = useForm<Values>({
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
     defaultValues,
+    // On a phone, the focus would open the keyboard over the errors.
+    shouldFocusError: Platform.OS === 'web',
   });
 
   function showError(error: unknown): void {

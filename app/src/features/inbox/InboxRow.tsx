@@ -6,7 +6,7 @@ import { useRootNavigation } from '../../core/navigation';
 import { Avatar } from '../../ui/Avatar';
 import { Entry } from '../../ui/content/Entry';
 import { REASON_LABELS } from '../../ui/content/reason-labels';
-import { formatRelativeTime } from '../../ui/content/relative-time';
+import { useRelativeTime } from '../../ui/content/relative-time';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { Tag } from '../../ui/Tag';
@@ -20,7 +20,8 @@ import { getEntryPresentation } from './entry-presentation';
 const AVATAR_SIZE = 38;
 
 export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
+  const relativeTime = useRelativeTime(entry.createdAt);
   const styles = useStyles();
   const navigation = useRootNavigation();
   const openPost = useOpenPost();
@@ -55,7 +56,7 @@ export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }
           )}
           <Row gap="sm" isWrapping>
             <Text variant="caption" color="textMuted">
-              {formatRelativeTime(i18n, entry.createdAt)}
+              {relativeTime}
             </Text>
             {reason && <Tag tone="strong" label={t`Reason: ${reason}`} />}
           </Row>

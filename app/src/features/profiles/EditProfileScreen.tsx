@@ -6,8 +6,9 @@ import { useAccount } from '../../core/context';
 import { useSaveForm } from '../../core/forms/use-save-form';
 import type { ScreenProps } from '../../core/navigation';
 import { Button } from '../../ui/Button';
+import { FormBody } from '../../ui/form/FormBody';
 import { SaveError } from '../../ui/form/SaveError';
-import { Screen, ScrollBody } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { saveAvatar, type AvatarChange } from './AvatarPicker';
 import { ProfileFields } from './ProfileFields';
 
@@ -44,14 +45,14 @@ export const EditProfileScreen = observer(function EditProfileScreen({
         </>
       }
     >
-      <ScrollBody>
+      <FormBody control={form.control}>
         <ProfileFields
           control={form.control}
           savedAvatarUrl={user.avatarUrl}
           avatarChange={avatarChange}
           onAvatarChange={setAvatarChange}
         />
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 });

@@ -13,9 +13,10 @@ import { useApp } from '../../core/context';
 import { useSaveForm } from '../../core/forms/use-save-form';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/form/Checkbox';
+import { FormBody } from '../../ui/form/FormBody';
 import { SaveError } from '../../ui/form/SaveError';
 import { MenuRow } from '../../ui/MenuRow';
-import { Screen, ScrollBody } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheet } from '../../ui/sheet/SheetProvider';
 import { useToast } from '../../ui/Toast';
@@ -89,7 +90,7 @@ export function ProfileSetupScreen(): ReactNode {
         </>
       }
     >
-      <ScrollBody>
+      <FormBody control={form.control}>
         <ProfileFields
           control={form.control}
           savedAvatarUrl={null}
@@ -98,7 +99,7 @@ export function ProfileSetupScreen(): ReactNode {
         />
         <MenuRow icon={ScrollText} label={t`Community rules`} hasChevron onPress={showRules} />
         <PageLinks names={['terms', 'privacy']} />
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 }

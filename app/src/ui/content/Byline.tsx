@@ -10,7 +10,7 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { SPACE, TOUCH_TARGET_SIZE } from '../tokens';
 import { REASON_LABELS } from './reason-labels';
-import { formatRelativeTime } from './relative-time';
+import { useRelativeTime } from './relative-time';
 
 interface BylineProps {
   content: Content & { edited?: boolean };
@@ -21,13 +21,10 @@ interface BylineProps {
 
 /** Who wrote a piece of content and when, and whether moderation has hidden it. */
 export function Byline({ content, menu, anonymousName }: BylineProps): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
+  const relativeTime = useRelativeTime(content.createdAt);
   const { author } = content;
-  const details = [
-    author?.mbti,
-    formatRelativeTime(i18n, content.createdAt),
-    content.edited && t`edited`,
-  ];
+  const details = [author?.mbti, relativeTime, content.edited && t`edited`];
   return (
     <Column gap="sm">
       <Row gap="md" style={styles.row}>

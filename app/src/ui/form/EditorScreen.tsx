@@ -9,9 +9,10 @@ import type { DraftForm } from '../../core/forms/use-draft-form';
 import { Button } from '../Button';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
-import { Screen, ScrollBody } from '../Screen';
+import { Screen } from '../Screen';
 import { ConfirmSheet } from '../sheet/ConfirmSheet';
 import { useSheet } from '../sheet/SheetProvider';
+import { FormBody } from './FormBody';
 import { SaveError } from './SaveError';
 
 interface SubmitAction {
@@ -82,7 +83,7 @@ export const EditorScreen = observer(function EditorScreen<Values extends FieldV
   );
   return (
     <Screen title={title} actions={actions} footer={footer}>
-      <ScrollBody>
+      <FormBody control={form.control}>
         {children}
         {hasDraft && (
           <Notice
@@ -91,7 +92,7 @@ export const EditorScreen = observer(function EditorScreen<Values extends FieldV
             action={<Button variant="plain" label={t`Undo changes`} onPress={confirmRevert} />}
           />
         )}
-      </ScrollBody>
+      </FormBody>
     </Screen>
   );
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, layoutStyles } from '../Layout';
 import { Text } from '../Text';
 import { SPACE } from '../tokens';
+import { useAnnouncement } from '../use-announcement';
 import { useErrorViewRef } from './FormBody';
 
 interface FieldProps {
@@ -18,6 +19,7 @@ interface FieldProps {
 export function Field({ label, hint, error, counter, children }: FieldProps): ReactNode {
   const note = error ?? hint;
   const notesRef = useErrorViewRef(error !== undefined);
+  useAnnouncement(error && label ? `${label}: ${error}` : error);
   return (
     <Column gap="xs">
       {label !== undefined && (

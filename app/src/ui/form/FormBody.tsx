@@ -7,6 +7,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ScrollBody } from '../Screen';
 import { SPACE } from '../tokens';
@@ -33,14 +34,15 @@ function measureTop(view: View, ancestor: View): Promise<number> {
   return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
 }
 
-/** The scrolling body of a long form. Each submission scrolls the first field error into view. */
-export function FormBody({
-  submitCount,
+/** The scrolling body of a form. Each submission scrolls the first field error into view. */
+export function FormBody<Values extends FieldValues>({
+  control,
   children,
 }: {
-  submitCount: number;
+  control: Control<Values>;
   children: ReactNode;
 }): ReactNode {
+  const { submitCount } = useFormState({ control });
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());

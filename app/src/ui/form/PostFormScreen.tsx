@@ -39,7 +39,7 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
   const { canWrite } = useAccount();
   const { openSheet } = useSheet();
   const navigation = useRootNavigation();
-  const { errors, submitCount } = useFormState({ control: draftForm.form.control });
+  const { errors } = useFormState({ control: draftForm.form.control });
   const invalidFields = Object.entries(fieldLabels)
     .flatMap(([name, label]) => (name in errors ? [label] : []))
     .join(' / ');
@@ -86,7 +86,7 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
         </>
       }
     >
-      <FormBody submitCount={submitCount}>
+      <FormBody control={draftForm.form.control}>
         {children}
         <Notice
           icon={ShieldCheck}

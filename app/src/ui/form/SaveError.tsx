@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { UnconfirmedTextError } from '../../core/forms/use-think-twice';
 import { describeError } from '../error-messages';
 import { Notice } from '../Notice';
+import { useAnnouncement } from '../use-announcement';
 import { ThinkTwicePrompt } from './ThinkTwicePrompt';
 
 /** Says why a write has not gone through. Renders nothing without an error. */
@@ -16,8 +17,9 @@ export function SaveError({
   fallback?: MessageDescriptor;
 }): ReactNode {
   const { t } = useLingui();
-  if (error instanceof UnconfirmedTextError) return <ThinkTwicePrompt error={error} />;
-  return error ? (
-    <Notice isError icon={CircleAlert} message={t(describeError(error, fallback))} />
-  ) : null;
+  const isPrompt = error instanceof UnconfirmedTextError;
+  const message = error && !isPrompt ? t(describeError(error, fallback)) : undefined;
+  useAnnouncement(message);
+  if (isPrompt) return <ThinkTwicePrompt error={error} />;
+  return message ? <Notice isError icon={CircleAlert} message={message} /> : null;
 }

@@ -66,7 +66,8 @@ const useStyles = createThemedStyles((colors) => ({
   multiline: {
     paddingTop: 10,
     paddingBottom: 10,
-    lineHeight: 26,
+    // With a line height, iOS misaligns the text and the caret of an input.
+    lineHeight: Platform.OS === 'ios' ? undefined : 26,
     textAlignVertical: 'top',
     // A phone's multiline input grows with its text by itself.
     ...Platform.select({ web: { fieldSizing: 'content' } }),

@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { useApp } from '../../core/context';
 import type { PagedQuery } from '../../core/data/use-paged-query';
 import { Divider } from '../Layout';
@@ -98,6 +98,8 @@ export const PagedList = observer(function PagedList<Item extends ListItem>({
         initialNumToRender={6}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
+        // react-native-web would also blur the input on a programmatic scroll.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={styles.content}
         refreshControl={
           <platform.RefreshControl

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
+import { KeyboardScrollView } from '../KeyboardScrollView';
 import { layoutStyles, Row } from '../Layout';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
@@ -39,9 +40,7 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
           </Text>
           <IconButton icon={X} label={t`Close`} variant="muted" onPress={closeSheet} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <KeyboardScrollView contentContainerStyle={styles.body}>{children}</KeyboardScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {/* Last in order, so that focus starts inside the sheet. */}

@@ -9,7 +9,7 @@ import {
   type ComponentType,
   type ReactNode,
 } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { useRequiredContext } from '../../core/context';
 import { useReducedMotion } from '../use-reduced-motion';
 
@@ -41,8 +41,11 @@ export function SheetProvider({ scope, Guard, children }: SheetProviderProps): R
   const [sheet, setSheet] = useState<{ content: ReactNode; scope: unknown; routeKey?: string }>();
   const controls = useMemo<SheetControls>(
     () => ({
-      openSheet: (content) =>
-        setSheet({ content, scope, routeKey: navigation?.getCurrentRoute()?.key }),
+      openSheet(content) {
+        // `KeyboardAvoidingView` ignores a keyboard that opened before it mounted.
+        Keyboard.dismiss();
+        setSheet({ content, scope, routeKey: navigation?.getCurrentRoute()?.key });
+      },
       closeSheet: () => setSheet(undefined),
     }),
     [navigation, scope],

@@ -12,6 +12,7 @@ import { Column } from '../../../ui/Layout';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { SPACE } from '../../../ui/tokens';
+import { useBackButton } from '../../../ui/use-back-button';
 import { getPlaceCamera } from '../map/place-camera';
 import { PlaceSearch } from '../map/PlaceSearch';
 import { SpotMap } from '../map/SpotMap';
@@ -42,6 +43,7 @@ export const PinPicker = observer(function PinPicker({
   const [place, setPlace] = useState<Place>();
   const { isMapAvailable, unavailableNotice, reportFailure } = useMapAvailability();
   const isPrecise = camera.zoom >= MIN_PIN_ZOOM;
+  useBackButton(onBack);
 
   function selectPlace(selectedPlace: Place): void {
     setPlace(selectedPlace);

@@ -1,7 +1,7 @@
 import type { Spot } from '@atobanashi/contract/features/spots';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
@@ -15,22 +15,29 @@ const POSITION_COLOR = '#1A73E8';
 export function SpotPin({ spot, showsName }: { spot: Spot; showsName: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.target}>
-      <View style={styles.ring}>
-        <CategoryBadge category={spot.category} />
+    <View style={showsName && Platform.OS === 'android' && styles.labelBounds}>
+      <View style={styles.target}>
+        <View style={styles.ring}>
+          <CategoryBadge category={spot.category} />
+        </View>
+        {spot.featured && (
+          <View style={styles.featured}>
+            <Icon icon={Crown} size={11} color="onPrimary" fill="onPrimary" />
+          </View>
+        )}
+        {showsName && (
+          <View style={styles.labelFrame}>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
+              {spot.name}
+            </Text>
+          </View>
+        )}
       </View>
-      {spot.featured && (
-        <View style={styles.featured}>
-          <Icon icon={Crown} size={11} color="onPrimary" fill="onPrimary" />
-        </View>
-      )}
-      {showsName && (
-        <View style={styles.labelFrame}>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
-            {spot.name}
-          </Text>
-        </View>
-      )}
     </View>
   );
 }
@@ -75,6 +82,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.primary,
   },
+  // Android draws a marker in a hardware layer, which clips what lies outside its bounds.
+  labelBounds: { alignItems: 'center', width: PIN_LABEL_WIDTH, paddingVertical: SPACE.xl },
   labelFrame: {
     position: 'absolute',
     top: TOUCH_TARGET_SIZE,

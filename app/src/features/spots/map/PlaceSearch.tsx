@@ -8,6 +8,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Layout';
 import { createThemedStyles } from '../../../ui/theme';
 import { SPACE } from '../../../ui/tokens';
+import { useBackButton } from '../../../ui/use-back-button';
 import type { Place } from '../places/place';
 import { PlaceResults } from './PlaceResults';
 
@@ -34,6 +35,8 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
     onSelect(place);
   }
 
+  useBackButton(query === '' ? undefined : closeResults);
+
   return (
     <>
       <Row style={styles.searchBox}>
@@ -51,7 +54,8 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
         )}
       </Row>
       <Column isFlexible>
-        <Column isFlexible aria-hidden={query !== ''}>
+        {/* Without `collapsable`, a change of `aria-hidden` would re-parent the native map. */}
+        <Column isFlexible collapsable={false} aria-hidden={query !== ''}>
           {children}
         </Column>
         {query !== '' && (

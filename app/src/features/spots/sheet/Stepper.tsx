@@ -2,11 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { layoutStyles, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { RADIUS } from '../../../ui/tokens';
+import { useAnnouncement } from '../../../ui/use-announcement';
 
 interface StepperProps {
   label: string;
@@ -18,6 +20,8 @@ interface StepperProps {
 /** Moves a day or a time earlier or later. */
 export function Stepper({ label, valueText, canDecrease, onStep }: StepperProps): ReactNode {
   const { t } = useLingui();
+  // iOS has no live regions.
+  useAnnouncement(Platform.OS === 'ios' ? valueText : undefined);
   return (
     <Row gap="md">
       <Text variant="label" style={layoutStyles.flexible}>

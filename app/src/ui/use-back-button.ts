@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useApp } from '../core/context';
+
+/** While the screen is focused, Android's Back button calls `onBack`, if given, instead of leaving it. */
+export function useBackButton(onBack: (() => void) | undefined): void {
+  const { platform } = useApp();
+  const isEnabled = useIsFocused() && onBack !== undefined;
+  const handleBack = useEffectEvent(() => onBack?.());
+  useEffect(
+    () => (isEnabled ? platform.interceptBackButton(() => handleBack()) : undefined),
+    [isEnabled, platform],
+  );
+}
