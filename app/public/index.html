@@ -34,9 +34,13 @@
         text-wrap: pretty;
       }
       /* Inside the control, where no scrolling parent clips it. */
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid CanvasText;
         outline-offset: -2px;
+      }
+      /* Hidden tabs stay mounted. This takes their controls out of the tab order. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
       }
       #root {
         display: flex;

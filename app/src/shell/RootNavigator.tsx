@@ -21,6 +21,7 @@ import { EditQuestionScreen, NewQuestionScreen } from '../features/questions/Que
 import { QuestionScreen } from '../features/questions/QuestionScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { DateSafetyScreen } from '../features/safety/DateSafetyScreen';
+import { useReducedMotion } from '../ui/use-reduced-motion';
 import {
   DeckScreen,
   EditSpotScreen,
@@ -46,11 +47,12 @@ interface RootNavigatorProps {
 }
 
 export function RootNavigator({ status, isModerator }: RootNavigatorProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
   return (
     // "lastUnhandled" opens the link that a guest followed once they have signed in.
     <Stack.Navigator
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     >
       {(status === 'signedOut' || status === 'expired' || status === 'deleted') && (
         <>

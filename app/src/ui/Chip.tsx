@@ -8,6 +8,8 @@ import { createThemedStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './Touchable';
 
+const CELL_PADDING = 3;
+
 interface ChipProps {
   label: string;
   isSelected: boolean;
@@ -15,7 +17,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
-  /** Makes the chip a cell of a grid, at least this wide. */
+  /** Makes the chip fill a grid cell of this width. */
   cellWidth?: DimensionValue;
 }
 
@@ -36,9 +38,9 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={[layoutStyles.shrinkable, isCell && { flexBasis: cellWidth, flexGrow: 1 }]}
+      style={[styles.target, isCell && [styles.cell, { width: cellWidth }]]}
     >
-      <View style={[styles.chip, isCell && styles.cell, isSelected && styles.selected]}>
+      <View style={[styles.chip, isCell && styles.stretched, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <Text
           variant="label"
@@ -76,15 +78,20 @@ export function ChipGroup<Value>({
   onChange,
   isGrid,
 }: ChipGroupProps<Value>): ReactNode {
-  // Four columns, or two with large text. The remainder leaves room for the gaps.
-  const columnWidth = useWindowDimensions().fontScale > 1.4 ? '40%' : '21%';
+  const styles = useStyles();
+  const columnWidth = useWindowDimensions().fontScale > 1.15 ? '50%' : '25%';
 
   function getCellWidth(option: ChipOption<Value>): DimensionValue {
     return option.value ? columnWidth : '100%';
   }
 
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping style={useStyles().group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      isWrapping
+      style={isGrid ? styles.grid : styles.group}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -101,20 +108,23 @@ export function ChipGroup<Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   group: { columnGap: SPACE.sm },
+  grid: { marginHorizontal: -CELL_PADDING },
+  cell: { paddingHorizontal: CELL_PADDING },
+  target: { flexShrink: 1, paddingVertical: SPACE.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  cell: { paddingHorizontal: 0 },
+  stretched: { paddingHorizontal: 0 },
   selected: { borderColor: colors.brand, backgroundColor: colors.accentMuted },
   regular: { fontWeight: '400' },
 }));

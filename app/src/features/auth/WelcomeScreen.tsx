@@ -45,12 +45,13 @@ export const WelcomeScreen = observer(function WelcomeScreen({
     <Screen>
       <ScrollBody>
         <Column gap="sm" style={styles.introduction}>
-          <BrandMark size={60} />
+          <BrandMark size={72} />
           <Text role="heading" variant="display">
             {t`Atobanashi`}
           </Text>
-          <Text color="textMuted">
-            {t`The story after the date. Share how your dating-app dates went under a nickname, ask for advice, and find where to go and what to talk about next.`}
+          <Text isCentered>{t`The story after the date.`}</Text>
+          <Text variant="caption" color="textMuted" isCentered>
+            {t`Share how your dating-app dates went under a nickname, ask for advice, and find where to go and what to talk about next.`}
           </Text>
         </Column>
         <Column gap="md">
@@ -87,7 +88,7 @@ export const WelcomeScreen = observer(function WelcomeScreen({
           </Column>
         </Column>
         <Column gap="lg" style={styles.rules}>
-          <Text role="heading" variant="title">
+          <Text role="heading" aria-level={2} variant="title">
             {t`Community rules`}
           </Text>
           <CommunityRules />
@@ -99,6 +100,6 @@ export const WelcomeScreen = observer(function WelcomeScreen({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  introduction: { paddingTop: SPACE.xl },
+  introduction: { alignItems: 'center', paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
   rules: { paddingTop: SPACE.xl, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

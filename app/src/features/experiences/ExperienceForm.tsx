@@ -40,6 +40,7 @@ export function ExperienceForm(props: PostFormProps<ExperienceInput>): ReactNode
         name="partnerAgeBand"
         label={labels.partnerAgeBand}
         options={getAgeBandOptions(i18n)}
+        isGrid
       />
       <Controller
         control={control}

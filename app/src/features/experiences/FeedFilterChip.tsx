@@ -22,6 +22,7 @@ import {
 type FilterDefinitions = {
   [Name in keyof Required<FeedFilters>]: {
     label: MessageDescriptor;
+    isGrid?: boolean;
     getOptions(i18n: I18n): ChipOption<FeedFilters[Name]>[];
   };
 };
@@ -33,7 +34,7 @@ const FILTERS: FilterDefinitions = {
     getOptions: () => SATISFACTION_LEVELS.map((value) => ({ value, label: `★${value}` })).reverse(),
   },
   partnerGender: { label: msg`Partner's gender`, getOptions: getGenderOptions },
-  partnerAgeBand: { label: msg`Partner's age`, getOptions: getAgeBandOptions },
+  partnerAgeBand: { label: msg`Partner's age`, isGrid: true, getOptions: getAgeBandOptions },
   outcome: {
     label: msg`What came next`,
     getOptions: (i18n) => [
@@ -50,6 +51,7 @@ const FILTERS: FilterDefinitions = {
   },
   authorMbti: {
     label: msg`Author's MBTI`,
+    isGrid: true,
     getOptions: () => MBTI_TYPES.map((value) => ({ value, label: value })),
   },
 };
@@ -67,7 +69,7 @@ export function FeedFilterChip({ name, filters, onChange }: FeedFilterChipProps)
     <FilterChip<string | number>
       label={t(FILTERS[name].label)}
       options={FILTERS[name].getOptions(i18n)}
-      isGrid={name === 'authorMbti'}
+      isGrid={FILTERS[name].isGrid}
       value={filters[name]}
       onChange={(value) => onChange({ ...filters, [name]: value })}
     />

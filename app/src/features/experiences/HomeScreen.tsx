@@ -1,12 +1,10 @@
 import { experienceEndpoints } from '@atobanashi/contract/features/experiences';
 import { useLingui } from '@lingui/react/macro';
-import { useScrollToTop } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react-lite';
-import { useRef, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
+import type { ReactNode } from 'react';
 import { useAccount } from '../../core/context';
 import { useContentIds } from '../../core/data/use-paged-query';
 import { useRootNavigation } from '../../core/navigation';
@@ -15,6 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
+import { useTabListRef } from '../../ui/list/use-tab-list-ref';
 import { Screen } from '../../ui/Screen';
 import { InboxButton } from '../inbox/InboxButton';
 import { NewsButton } from '../news/NewsButton';
@@ -30,8 +29,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
   const navigation = useRootNavigation();
-  const listRef = useRef<FlatList<string>>(null);
-  useScrollToTop(listRef);
+  const listRef = useTabListRef();
 
   const feed = account.getStore(FeedStore);
   const query = useContentIds(experienceEndpoints.listExperiences, feed.filters);

@@ -49,5 +49,5 @@ export function FilterChip<Value>(choice: ChoiceProps<Value | undefined>): React
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.page, paddingBottom: SPACE.sm },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.page, paddingVertical: SPACE.xs },
 }));
