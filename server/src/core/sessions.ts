@@ -1,11 +1,14 @@
 import type { Author } from '@atobanashi/contract/core/content';
 import { ApiError } from '@atobanashi/contract/core/errors';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from './clock';
+import { createBatcher } from './database/batching';
+import { defineCompiledQuery } from './database/compiled-query';
 import type { UserRole, UserStatus } from './database/schema.generated';
 import type { Transaction } from './database/transaction';
 import type { Dependencies } from './services';
-import { AUTHOR_COLUMNS, toAuthor } from './users';
+import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from './users';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
 
@@ -33,6 +36,27 @@ export interface Sessions {
   loadViewer(claims: TokenClaims): Promise<Viewer>;
 }
 
+interface SessionRow extends AuthorRow {
+  id: string;
+  account_id: string;
+  expires_at: Date;
+  role: UserRole | null;
+  status: UserStatus | null;
+}
+
+const fetchSessionRows = defineCompiledQuery<{ ids: readonly string[] }, SessionRow>(
+  (getParameter, db) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('users', 'users.id', 'sessions.account_id')
+      .select(['sessions.id', 'sessions.account_id', 'sessions.expires_at'])
+      .select(['users.role', 'users.status', ...AUTHOR_COLUMNS])
+      // A subquery hides the array's length from the planner, which would otherwise plan each call.
+      .where(
+        sql<boolean>`sessions.id = ANY (ARRAY(SELECT unnest(${getParameter('ids')}::uuid[])))`,
+      ),
+);
+
 export function createAccountDeletedError(): ApiError {
   return new ApiError('account_deleted', "The token's account was deleted");
 }
@@ -40,6 +64,12 @@ export function createAccountDeletedError(): ApiError {
 export function createSessions({ config, db, clock }: Dependencies): Sessions {
   const signJwt = createSigner({ key: config.jwtSecret, algorithm: 'HS256' });
   const verifyJwt = createVerifier({ key: config.jwtSecret, algorithms: ['HS256'] });
+
+  const loadSessionRow = createBatcher(async (ids: readonly string[]) => {
+    const rows = await fetchSessionRows(db, { ids });
+    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    return ids.map((id) => rowsById.get(id));
+  });
 
   /** A client keeps its drafts after an expiry and erases them after a deletion, so the codes differ. */
   async function createEndedSessionError(accountId: string): Promise<ApiError> {
@@ -77,13 +107,7 @@ export function createSessions({ config, db, clock }: Dependencies): Sessions {
 
     async loadViewer({ accountId, sessionId }) {
       const now = clock.now();
-      const row = await db
-        .selectFrom('sessions')
-        .leftJoin('users', 'users.id', 'sessions.account_id')
-        .select(['sessions.account_id', 'sessions.expires_at', 'users.role', 'users.status'])
-        .select(AUTHOR_COLUMNS)
-        .where('sessions.id', '=', sessionId)
-        .executeTakeFirst();
+      const row = await loadSessionRow(sessionId);
       if (!row || row.expires_at <= now) throw await createEndedSessionError(accountId);
 
       const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);

@@ -47,15 +47,16 @@ export interface PostRow extends ContentRow {
   reply_version: number;
 }
 
+// Presenters extend with `Object.assign`. In V8, a literal that adds fields after a leading spread
+// is many times slower.
 export function toPost(row: PostRow): Post {
-  return {
-    ...toContent(row),
+  return Object.assign(toContent(row), {
     excerpt: row.excerpt,
     body: row.body,
     edited: row.edited_at !== null,
     replyCount: row.reply_count,
     replyVersion: row.reply_version,
-  };
+  });
 }
 
 export interface ContentText {

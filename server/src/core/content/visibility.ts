@@ -1,4 +1,5 @@
 import { sql, type Nullable, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Operand } from '../database/compiled-query';
 import type { Database } from '../database/database';
 import type { DB } from '../database/schema.generated';
 import { CONTENT_COLUMNS, type ContentRow } from './rows';
@@ -9,13 +10,19 @@ export type ContentSchema = {
 };
 
 /** Tests that the viewer does not block the user whose id is in `userIdColumn`. */
-export function isNotBlockedBy(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
+export function isNotBlockedBy(
+  viewerId: Operand<string>,
+  userIdColumn: string,
+): RawBuilder<boolean> {
+  // OFFSET 0 forces one index lookup for each row. An anti-join would compare each row with all of
+  // the viewer's blocks.
   return sql`NOT EXISTS (
     SELECT FROM blocks WHERE blocks.blocker_id = ${viewerId} AND blocks.blocked_id = ${sql.ref(userIdColumn)}
+    OFFSET 0
   )`;
 }
 
-function hasStatusVisibleTo(viewerId: string, alias: string): RawBuilder<boolean> {
+function hasStatusVisibleTo(viewerId: Operand<string>, alias: string): RawBuilder<boolean> {
   const row = sql.table(alias);
   return sql`(${row}.status = 'visible' OR (${row}.status = 'hidden' AND ${row}.author_id = ${viewerId}))`;
 }
@@ -28,7 +35,7 @@ function testRowAndParent(testRow: (alias: string) => RawBuilder<boolean>): RawB
 }
 
 /** The visibility rule: the row of `content` and its parent must each pass by status and blocks. */
-export function isVisibleTo(viewerId: string): RawBuilder<boolean> {
+export function isVisibleTo(viewerId: Operand<string>): RawBuilder<boolean> {
   return testRowAndParent(
     (alias) =>
       sql`${hasStatusVisibleTo(viewerId, alias)} AND ${isNotBlockedBy(viewerId, `${alias}.author_id`)}`,
@@ -36,19 +43,19 @@ export function isVisibleTo(viewerId: string): RawBuilder<boolean> {
 }
 
 /** The visibility rule without blocks, so that a member can block first and report afterwards. */
-export function isVisibleByStatusTo(viewerId: string): RawBuilder<boolean> {
+export function isVisibleByStatusTo(viewerId: Operand<string>): RawBuilder<boolean> {
   return testRowAndParent((alias) => hasStatusVisibleTo(viewerId, alias));
 }
 
 /** Tests that the viewer may reply or react to the row of `content`. Hidden content takes neither. */
-export function isOpenTo(viewerId: string): RawBuilder<boolean> {
+export function isOpenTo(viewerId: Operand<string>): RawBuilder<boolean> {
   return sql`content.status = 'visible' AND ${isNotBlockedBy(viewerId, 'content.author_id')}`;
 }
 
 /** Starts every read of content for a member. */
 export function selectVisibleContent(
   db: Database,
-  viewerId: string,
+  viewerId: Operand<string>,
 ): SelectQueryBuilder<ContentSchema, 'content' | 'users', ContentRow> {
   return db
     .selectFrom('content')

@@ -1,7 +1,7 @@
 import { relative } from 'node:path';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { WEB_BUILD_DIRECTORY } from '../../paths';
 import type { Config } from '../config';
 import { getMapSources } from './map-sources';
@@ -11,7 +11,8 @@ const IMMUTABLE_PATH_PATTERN = /^(_expo[\\/]static|assets)[\\/]/;
 
 export async function registerSecurityHeaders(app: FastifyInstance, config: Config): Promise<void> {
   const mapSources = getMapSources(config);
-  await app.register(helmet, {
+  // Not @fastify/helmet, which parses these options again for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -29,6 +30,9 @@ export async function registerSecurityHeaders(app: FastifyInstance, config: Conf
     },
     crossOriginResourcePolicy: { policy: 'same-site' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 /** Serves the browser build. Its pages are at `/` and under `/app/`, clear of the API's paths. */

@@ -11,6 +11,7 @@ import { getAppGroup, OTHER_APPS } from '@atobanashi/contract/features/matching-
 import type { Insertable, SelectQueryBuilder } from 'kysely';
 import { POST_COLUMNS, toPost, type PostRow } from '../../core/content/rows';
 import { selectVisibleContent, type ContentSchema } from '../../core/content/visibility';
+import type { Operand } from '../../core/database/compiled-query';
 import type { Database } from '../../core/database/database';
 import type { Experiences } from '../../core/database/schema.generated';
 import { createNotFoundError } from '../../core/http/errors';
@@ -21,7 +22,7 @@ import {
   type ReactionRow,
 } from './reactions';
 
-interface ExperienceRow extends PostRow, ReactionRow {
+export interface ExperienceRow extends PostRow, ReactionRow {
   app_name: string;
   partner_gender: PartnerGender;
   partner_age_band: PartnerAgeBand;
@@ -30,13 +31,13 @@ interface ExperienceRow extends PostRow, ReactionRow {
   trouble_tags: string[];
 }
 
-export type ExperienceQuery = SelectQueryBuilder<
+export type ExperienceQuery<Row = ExperienceRow> = SelectQueryBuilder<
   ContentSchema,
   'content' | 'users' | 'experiences',
-  ExperienceRow
+  Row
 >;
 
-export function selectExperiences(db: Database, viewerId: string): ExperienceQuery {
+export function selectExperiences(db: Database, viewerId: Operand<string>): ExperienceQuery {
   return selectVisibleContent(db, viewerId)
     .innerJoin('experiences', 'experiences.id', 'content.id')
     .select([...POST_COLUMNS, ...REACTION_COLUMNS, selectMyReactions(viewerId)])
@@ -45,17 +46,15 @@ export function selectExperiences(db: Database, viewerId: string): ExperienceQue
 }
 
 export function toExperience(row: ExperienceRow): Experience {
-  return {
-    ...toPost(row),
-    ...toReactionState(row),
-    kind: 'experience',
+  return Object.assign(toPost(row), toReactionState(row), {
+    kind: 'experience' as const,
     appName: row.app_name,
     partnerGender: row.partner_gender,
     partnerAgeBand: row.partner_age_band,
     satisfaction: row.satisfaction,
     outcome: row.outcome,
     troubleTags: row.trouble_tags as TroubleTag[],
-  };
+  });
 }
 
 export async function getExperience(

@@ -7,24 +7,16 @@ import { editOwnPost } from '../../core/content/edit-post';
 import { deleteOwnContent } from '../../core/content/status';
 import { fetchPage } from '../../core/database/paging';
 import { runTransaction } from '../../core/database/transaction';
-import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
-import { applyFeedFilters } from './feed-filters';
+import { fetchFeedPage } from './feed';
 import { getExperience, selectExperiences, toExperience, toExperienceColumns } from './queries';
-import { writeReaction } from './reactions';
+import { createReactionWriter } from './reaction-writer';
 
 export function registerExperienceRoutes(context: RouteContext): void {
   const { addRoute, db, throttles } = context;
+  const writeReaction = createReactionWriter(context);
 
-  addRoute(endpoints.listExperiences, ({ input, viewer }) => {
-    const query = applyFeedFilters(selectExperiences(db, viewer.id), viewer.id, input);
-    return fetchPage(query, {
-      orderBy: 'experiences.id',
-      direction: 'desc',
-      cursor: input.cursor,
-      toItem: toExperience,
-    });
-  });
+  addRoute(endpoints.listExperiences, ({ input, viewer }) => fetchFeedPage(db, viewer.id, input));
 
   addRoute(endpoints.listMyExperiences, ({ input, viewer }) => {
     const query = selectExperiences(db, viewer.id)
@@ -93,21 +85,8 @@ export function registerExperienceRoutes(context: RouteContext): void {
     deleteOwnContent(context, { id: input.id, kind: 'experience', viewerId: viewer.id }),
   );
 
-  addRoute(endpoints.setReaction, async ({ input, viewer }) => {
-    const id = input.experienceId;
+  addRoute(endpoints.setReaction, async ({ input: { experienceId, kind, on }, viewer }) => {
     await throttles.reactions.consumePoint(viewer.id);
-    const state = await writeReaction(context, viewer.id, input);
-    if (!state) {
-      const unchanged = await getExperience(db, viewer.id, id);
-      if (unchanged.status !== 'visible') throw createNotFoundError();
-      return unchanged;
-    }
-    const { reactionCounts, reactionVersion } = state;
-    context.publishNotification({
-      audience: { watchersOf: id },
-      actorId: viewer.id,
-      event: { type: 'reactionsChanged', id, reactionCounts, reactionVersion },
-    });
-    return state;
+    return writeReaction({ viewerId: viewer.id, experienceId, kind, isOn: on });
   });
 }

@@ -34,14 +34,13 @@ export function selectQuestions(db: Database, viewerId: string): QuestionQuery {
 }
 
 export function toQuestion(row: QuestionRow): Question {
-  return {
-    ...toPost(row),
-    kind: 'question',
+  return Object.assign(toPost(row), {
+    kind: 'question' as const,
     title: row.title,
     category: row.category,
     answerCount: row.reply_count,
     helpfulReplyId: row.helpful_reply_id,
-  };
+  });
 }
 
 export async function getQuestion(db: Database, viewerId: string, id: string): Promise<Question> {

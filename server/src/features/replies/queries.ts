@@ -29,12 +29,11 @@ export function selectReplies(db: Database, viewerId: string): ReplyQuery {
 }
 
 export function toReply(row: ReplyRow): Reply {
-  return {
-    ...toContent(row),
-    kind: 'reply',
+  return Object.assign(toContent(row), {
+    kind: 'reply' as const,
     body: row.body,
     parentId: row.parent_id,
     parentType: row.parent_type,
     parentExcerpt: row.parent_excerpt,
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import {
   REPLY_PARENT_TYPES,
   replyEndpoints as endpoints,
+  type ReplyParentType,
 } from '@atobanashi/contract/features/replies';
 import { createChild } from '../../core/content/create-child';
 import { deleteOwnContent } from '../../core/content/status';
@@ -44,15 +45,20 @@ export function registerReplyRoutes(context: RouteContext): void {
   });
 
   addRoute(endpoints.createReply, async (call) => {
-    const id = await createChild(context, call, {
-      ...call.input,
+    const { parentId, body } = call.input;
+    const { content, parentKind } = await createChild(context, call, {
       kind: 'reply',
+      parentId,
       parentKinds: REPLY_PARENT_TYPES,
+      body,
     });
-    const row = await selectReplies(db, call.viewer.id)
-      .where('content.id', '=', id)
-      .executeTakeFirstOrThrow(createNotFoundError);
-    return toReply(row);
+    return {
+      kind: 'reply' as const,
+      parentId,
+      parentType: parentKind as ReplyParentType,
+      body,
+      ...content,
+    };
   });
 
   addRoute(endpoints.deleteReply, ({ input, viewer }) =>

@@ -45,16 +45,14 @@ export function registerSpotCommentRoutes(context: RouteContext): void {
   });
 
   addRoute(endpoints.createSpotComment, async (call) => {
-    const id = await createChild(context, call, {
+    const { spotId, body } = call.input;
+    const { content } = await createChild(context, call, {
       kind: 'spotComment',
-      parentId: call.input.spotId,
+      parentId: spotId,
       parentKinds: ['spot'],
-      body: call.input.body,
+      body,
     });
-    const row = await selectComments(db, call.viewer.id)
-      .where('content.id', '=', id)
-      .executeTakeFirstOrThrow(createNotFoundError);
-    return toComment(row);
+    return { kind: 'spotComment' as const, spotId, body, ...content };
   });
 
   addRoute(endpoints.deleteSpotComment, ({ input, viewer }) =>

@@ -42,9 +42,8 @@ export function selectSpots(db: Database, viewerId: string): SpotQuery {
 }
 
 export function toSpot(row: SpotRow): Spot {
-  return {
-    ...toContent(row),
-    kind: 'spot',
+  return Object.assign(toContent(row), {
+    kind: 'spot' as const,
     name: row.name,
     address: row.address,
     category: row.category,
@@ -56,7 +55,7 @@ export function toSpot(row: SpotRow): Spot {
     likeVersion: row.like_version,
     replyCount: row.reply_count,
     replyVersion: row.reply_version,
-  };
+  });
 }
 
 export function toSpotColumns(spot: SpotDetails): Omit<Insertable<Spots>, 'id'> {
