@@ -30,6 +30,10 @@ function getOwnPost() {
   return author.callApi(api.getExperience, { id: post.id });
 }
 
+async function getInboxKinds() {
+  return (await author.callApi(api.listInbox)).items.map((entry) => entry.kind);
+}
+
 describe('dismiss', () => {
   test('undoes an automatic hide and empties the queue', async () => {
     await addReports(server, post, 3);
@@ -94,6 +98,17 @@ describe('hide and restore', () => {
       );
     },
   );
+
+  test('restoring a reported post that is visible does not reveal the report to its author', async () => {
+    await addReports(server, post, 1);
+
+    await applyAction(moderator, 'restore', post);
+
+    expect(await author.callApi(api.exportData)).toMatchObject({
+      inbox: [],
+      moderationActions: [],
+    });
+  });
 
   test('hide refuses a user', async () => {
     await expect(applyAction(moderator, 'hide', author)).rejects.toMatchObject({ code: 'invalid' });
@@ -170,6 +185,18 @@ describe('suspend', () => {
     expect(await author.callApi(api.getProfile)).toEqual({ ...author.user, version: 3 });
   });
 
+  test('notifies the author of several reported posts once', async () => {
+    const posts = [post, await postExperience(author)];
+    for (const reportedPost of posts) await addReports(server, reportedPost, 1);
+
+    await moderator.callApi(api.applyBulkAction, {
+      action: 'suspend',
+      targets: posts.map(toTargetKey),
+    });
+
+    expect(await getInboxKinds()).toEqual(['suspended']);
+  });
+
   test("refuses the moderator's own account", async () => {
     await expect(applyAction(moderator, 'suspend', moderator)).rejects.toMatchObject({
       code: 'forbidden',
@@ -187,6 +214,14 @@ describe('resetting a profile', () => {
     expect(nickname).toMatch(/^メンバー\d{6}$/);
     expect(profileInputSchema.isValidSync({ nickname })).toBe(true);
     expect(await getQueue(moderator)).toEqual([]);
+  });
+
+  test('does not notify a reported member who has no avatar of its removal', async () => {
+    await addReports(server, author, 1);
+
+    await applyAction(moderator, 'resetAvatar', author);
+
+    expect(await getInboxKinds()).toEqual([]);
   });
 
   test('erases the avatar image', async () => {

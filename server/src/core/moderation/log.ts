@@ -25,6 +25,8 @@ interface NewLogEntry {
   /** The target user, or the author of the target content. */
   affectedUserId?: string | null;
   reason?: ReportReason;
+  /** False if the action only closed reports, in which case the affected user is not notified. */
+  hasChangedTarget?: boolean;
 }
 
 /** The one way to write the moderation log. Call it only for an action that changed something. */
@@ -46,8 +48,8 @@ export async function recordModerationAction(
     .execute();
 
   const kind = INBOX_KIND_BY_ACTION[entry.action];
-  const recipientId = entry.affectedUserId;
-  if (!kind || !recipientId || recipientId === entry.moderatorId) return;
+  const { affectedUserId: recipientId, hasChangedTarget = true } = entry;
+  if (!kind || !hasChangedTarget || !recipientId || recipientId === entry.moderatorId) return;
   const contentId = entry.targetType === 'user' ? null : entry.targetId;
   await addInboxEntry(transaction, { recipientId, kind, contentId, reason: entry.reason });
 }

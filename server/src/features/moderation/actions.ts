@@ -93,7 +93,13 @@ export async function applyDecision(
   if (!hasChangedTarget && !hasClosedReports) return;
 
   const namesRule = ['hide', 'suspend', 'resetNickname', 'resetAvatar'].includes(action);
-  await recordModerationAction(transaction, { ...request, reason: namesRule ? reason : undefined });
+  await recordModerationAction(transaction, {
+    ...request,
+    // A restore that only closed reports is a dismissal, which the author's export omits.
+    action: action === 'restore' && !hasChangedTarget ? 'dismiss' : action,
+    reason: namesRule ? reason : undefined,
+    hasChangedTarget,
+  });
   // Each change of visibility has an entry of its own, because authors are never told of a dismissal.
   if (action === 'dismiss' && hasChangedTarget)
     await recordModerationAction(transaction, { ...target, moderatorId, action: 'restore' });
