@@ -84,14 +84,6 @@ CREATE CONSTRAINT TRIGGER delete_post_entries AFTER UPDATE OF status ON content
 INITIALLY DEFERRED FOR EACH ROW
 WHEN (NEW.status = 'deleted' AND NEW.parent_id IS NULL) EXECUTE FUNCTION delete_post_entries();
 
-CREATE FUNCTION delete_account_entries() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  DELETE FROM inbox_entries WHERE recipient_id = OLD.id;
-  RETURN NULL;
-END $$;
-CREATE TRIGGER delete_account_entries AFTER DELETE ON accounts
-  FOR EACH ROW EXECUTE FUNCTION delete_account_entries();
-
 CREATE TABLE push_devices (
   session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
   token text NOT NULL UNIQUE,

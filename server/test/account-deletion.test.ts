@@ -1,8 +1,11 @@
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { CLOSE_CODES } from '@atobanashi/contract/live';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { signIn, signUp, type MemberClient } from '../dev/api-client';
 import { DAY_MS } from '../src/core/clock';
+import { lockOwnContent } from '../src/core/content/ownership';
+import { changeContentStatus } from '../src/core/content/status';
 import { runTransaction } from '../src/core/database/transaction';
 import { closeAccount } from '../src/features/accounts/close-account';
 import { resumeErasuresJob } from '../src/features/accounts/erase-activity';
@@ -34,6 +37,13 @@ function createTwoMembers() {
 
 function addLike(member: MemberClient, experienceId: string) {
   return member.callApi(api.setReaction, { experienceId, kind: 'like', on: true });
+}
+
+async function hasBlockedQuery() {
+  const { rows } = await sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+  `.execute(server.db);
+  return rows.length > 0;
 }
 
 describe('the account', () => {
@@ -317,6 +327,23 @@ describe('the erasure', () => {
     expect(items).toMatchObject(
       ids.map((id) => ({ id, replyCount: 0, reactionCounts: { like: 0 } })),
     );
+  });
+
+  test("does not deadlock with the uncommitted deletion of the member's post", async () => {
+    const [member, replier] = await createTwoMembers();
+    await member.callApi(api.updateProfile, { mbti: 'INFP' });
+    const { id } = await postExperience(member);
+    await postReply(replier, id);
+
+    const { pendingOutcome } = await runTransaction(server.services, async (transaction) => {
+      const key = { id, kind: 'experience', viewerId: member.user.id } as const;
+      await changeContentStatus(transaction, await lockOwnContent(transaction, key), 'deleted');
+      const outcome = getOutcome(deleteAccount(member));
+      await expect.poll(hasBlockedQuery, { timeout: 5000 }).toBe(true);
+      return { pendingOutcome: outcome };
+    });
+
+    expect(await pendingOutcome).toBe('ok');
   });
 
   test('cannot be followed by an insert for the user', async () => {

@@ -116,6 +116,8 @@ export async function eraseActivity(services: Services, userId: string): Promise
     .where('user_id', '=', userId)
     .executeTakeFirst();
   if (!erasure) return;
+  // Not in `closeAccount`: under its user and bitmap locks, locking entries could deadlock.
+  await db.deleteFrom('inbox_entries').where('recipient_id', '=', userId).execute();
   if (erasure.includes_content) await eraseContent(services, userId);
   await eraseReactions(services, userId);
   await eraseSpotLikes(services, userId);
