@@ -7,8 +7,10 @@ import { DAY_MS } from '../src/core/clock';
 import { purgeExpiredRowsJob } from '../src/features/auth/jobs';
 import { refreshAppTotalsJob } from '../src/features/insights/totals';
 import { eraseReportTextsJob } from '../src/features/reports/jobs';
+import { postExperience } from './support/fixtures';
 import { createMemberWithHistory, HISTORY_TEXTS, PUSH_TOKEN } from './support/member-history';
 import { applyAction, sendReport } from './support/moderation';
+import { queryDatabase } from './support/test-database';
 import { startTestServer } from './support/test-server';
 
 const server = await startTestServer();
@@ -97,4 +99,22 @@ test("a report's copy is the last trace of erased text, until 90 days after its 
   const findTablesAfter = await dumpDatabase();
   expect(findTablesBefore(HISTORY_TEXTS.experience)).toEqual(['reports']);
   expect(findTablesAfter(HISTORY_TEXTS.experience)).toEqual([]);
+});
+
+test("column statistics hold no sample of a member's address, push token or text", async () => {
+  const { member, other } = await createMemberWithHistory(server);
+  // ANALYZE builds a histogram only for a column with at least two distinct values.
+  await postExperience(other, { appName: 'ツキヨ' });
+  await other.callApi(api.registerPushDevice, { token: 'ExponentPushToken[other]', locale: 'ja' });
+
+  await queryDatabase(server.databaseUrl, 'ANALYZE');
+
+  const texts = [member.email, PUSH_TOKEN, ...Object.values(HISTORY_TEXTS)];
+  const sampledColumns = await queryDatabase(
+    server.databaseUrl,
+    `SELECT DISTINCT tablename, attname FROM pg_stats, unnest($1::text[]) AS member_text
+     WHERE strpos(concat(most_common_vals, histogram_bounds), member_text) > 0`,
+    [[...texts, ...texts.map(foldText)]],
+  );
+  expect(sampledColumns).toEqual([]);
 });
