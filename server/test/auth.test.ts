@@ -201,6 +201,14 @@ describe('wrong codes', () => {
     });
   });
 
+  test('are limited to 300 from one network across all addresses', async () => {
+    const guest = createGuest();
+    const sendWrongCode = () => verifyCode(WRONG_CODE, guest, createEmail());
+    for (let index = 0; index < 295; index += 1) await getOutcome(sendWrongCode());
+
+    expect(await countOutcomes(10, sendWrongCode)).toEqual({ code_invalid: 5, slow_down: 5 });
+  });
+
   test('stay counted when a new code is requested', async () => {
     const guest = createGuest();
     await countOutcomes(5, () => verifyCode(WRONG_CODE, guest));
@@ -219,14 +227,17 @@ describe('wrong codes', () => {
   test.each([
     [19, 'ok'],
     [20, 'code_invalid'],
-  ])('from %i strangers make a six-digit code give %s', async (strangerCount, expectedOutcome) => {
-    const code = await requestCode();
-    await countOutcomes(strangerCount, () => verifyCode(WRONG_CODE));
+  ])(
+    'from %i other networks make a six-digit code give %s',
+    async (networkCount, expectedOutcome) => {
+      const code = await requestCode();
+      await countOutcomes(networkCount, () => verifyCode(WRONG_CODE));
 
-    expect(await getOutcome(verifyCode(code))).toBe(expectedOutcome);
-  });
+      expect(await getOutcome(verifyCode(code))).toBe(expectedOutcome);
+    },
+  );
 
-  test('from 20 strangers, who also used up the sends, leave the member a twelve-digit code', async () => {
+  test('from 20 other networks, with the send quota exhausted, leave the member a twelve-digit code', async () => {
     await runConcurrently(30, () => requestCode());
     await countOutcomes(20, () => verifyCode(WRONG_CODE));
 

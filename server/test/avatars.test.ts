@@ -116,3 +116,10 @@ test('refuses the 21st upload in an hour', async () => {
 
   expect((await sendUpload(member, photo)).status).toBe(429);
 });
+
+test('removals count against the edit limit', async () => {
+  const member = await createMember(server);
+  await runConcurrently(120, () => member.sendRequest(api.deleteAvatar, {}));
+
+  expect((await member.sendRequest(api.deleteAvatar, {})).status).toBe(429);
+});

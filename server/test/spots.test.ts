@@ -98,6 +98,14 @@ describe('the 30 m rule', () => {
 
     expect(await postSpot(reader, UMEDA)).toMatchObject(UMEDA);
   });
+
+  test('rate-limits a member after 120 refused duplicates', async () => {
+    const { reader } = await createSpotWithMembers();
+    for (let attempt = 0; attempt < 120; attempt += 1)
+      await reader.sendRequest(api.createSpot, SPOT_INPUT);
+
+    await expect(postSpot(reader)).rejects.toMatchObject({ code: 'slow_down' });
+  });
 });
 
 describe('a viewport', () => {

@@ -74,7 +74,7 @@ export async function issueCode(
 
   const digitCount = await getRequiredDigitCount(transaction, requester);
   const usableCodes = await listUsableCodes(transaction, requester, digitCount);
-  // Strangers can exhaust this quota, so it applies only while the member has a code to use.
+  // Any client can exhaust this quota, so it applies only while the member has a code to use.
   if (usableCodes.length > 0) await assertWithinQuota(transaction, quotas.emailSends);
 
   const code = String(randomInt(10 ** digitCount)).padStart(digitCount, '0');
@@ -99,14 +99,20 @@ export async function redeemCode(
 ): Promise<boolean> {
   const { emailHash, quotas } = requester;
   await acquireLock(transaction.db, emailHash);
+  await acquireLock(transaction.db, quotas.networkFailures.key);
   await assertWithinQuota(transaction, quotas.pairFailures);
+  await assertWithinQuota(transaction, quotas.networkFailures);
 
   const digitCount = await getRequiredDigitCount(transaction, requester);
   const usableCodes = await listUsableCodes(transaction, requester, digitCount);
   const codeHash = requester.hashCode(code);
   const match = usableCodes.find((usableCode) => usableCode.code_hash === codeHash);
   if (!match) {
-    await recordQuotaUsage(transaction, [quotas.pairFailures, quotas.emailFailures]);
+    await recordQuotaUsage(transaction, [
+      quotas.pairFailures,
+      quotas.emailFailures,
+      quotas.networkFailures,
+    ]);
     return false;
   }
   await transaction.db.deleteFrom('sign_in_codes').where('id', '=', match.id).execute();

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/clock';
 import { createKeyedHash } from '../../core/keyed-hash';
 import type { Quota } from '../../core/quotas';
 
-type QuotaName = 'pairSends' | 'emailSends' | 'networkSends' | 'pairFailures' | 'emailFailures';
+type QuotaName = `${'pair' | 'email' | 'network'}${'Sends' | 'Failures'}`;
 export type SignInQuotas = Record<QuotaName, Quota>;
 
 /** Returns the IPv4 address, or the /64 prefix, all of which one IPv6 subscriber controls. */
@@ -14,7 +14,7 @@ function getNetworkKey(ipAddress: string): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-/** The tight limits count per address-and-network pair, so that a stranger cannot exhaust a member's. */
+/** The lowest quotas count per address-and-network pair, so that another network cannot exhaust them. */
 export function createSignInQuotas(secret: string, email: string, ipAddress: string): SignInQuotas {
   const network = getNetworkKey(ipAddress);
   const createKey = (name: QuotaName, ...values: string[]): string =>
@@ -30,5 +30,10 @@ export function createSignInQuotas(secret: string, email: string, ipAddress: str
       windowMs: 10 * MINUTE_MS,
     },
     emailFailures: { key: createKey('emailFailures', email), maxCount: 20, windowMs: DAY_MS },
+    networkFailures: {
+      key: createKey('networkFailures', network),
+      maxCount: 300,
+      windowMs: 10 * MINUTE_MS,
+    },
   };
 }

@@ -80,6 +80,7 @@ export function registerProfileRoutes(context: RouteContext): void {
   });
 
   addRoute(endpoints.deleteAvatar, async ({ viewer }) => {
+    await throttles.edits.consumePoint(viewer.id);
     await runTransaction(context, (transaction) => replaceAvatar(transaction, viewer.id, null));
     return getUser(db, viewer.id);
   });

@@ -35,8 +35,10 @@ export function registerSpotRoutes(context: RouteContext): void {
 
   addRoute(endpoints.getSpot, ({ input, viewer }) => getSpot(db, viewer.id, input.id));
 
-  addRoute(endpoints.createSpot, (call) =>
-    runTransaction(context, async (transaction) => {
+  addRoute(endpoints.createSpot, async (call) => {
+    // A refused duplicate rolls back its usage of the post quota, but still consumes a content id.
+    await throttles.edits.consumePoint(call.viewer.id);
+    return runTransaction(context, async (transaction) => {
       const { input, viewer } = call;
       const { id, isNew } = await createPost(transaction, call, {
         kind: 'spot',
@@ -59,8 +61,8 @@ export function registerSpotRoutes(context: RouteContext): void {
         );
       }
       return getSpot(transaction.db, viewer.id, id);
-    }),
-  );
+    });
+  });
 
   addRoute(endpoints.deleteSpot, ({ input, viewer }) =>
     runTransaction(context, (transaction) => deleteOwnSpot(transaction, viewer.id, input.id)),
