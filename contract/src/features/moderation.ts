@@ -72,7 +72,7 @@ const queueItemSchema = targetSchema.shape({
   reasons: array(object({ reason: reportReasonSchema.required(), count: countSchema })).required(),
   /** What the think-twice classifier found. These are not reports. */
   flaggedReasons: array(reportReasonSchema.required()).required(),
-  /** The first three notes. */
+  /** The first three notes. Empty if the target is the viewer or their content. */
   notes: array(string().required()).required(),
   /** The earliest reported copy that differs from the current text or nickname. */
   reportedText: string().nullable().defined(),
@@ -95,7 +95,9 @@ const reportSchema = object({
     .oneOf(['open', 'dismissed', 'actioned'] as const)
     .required(),
   createdAt: timestampSchema.required(),
-  /** Null for a flag of the think-twice classifier. */
+  /** True for a flag of the think-twice classifier. */
+  isAutomaticFlag: boolean().required(),
+  /** Null for a flag. Also null, as `note` is, if the report is about the viewer or their content. */
   reporter: object({
     id: uuidSchema.required(),
     profile: optionalUserSchema,

@@ -42,7 +42,11 @@ export function ReportRow({ report, currentText }: ReportRowProps): ReactNode {
       {report.reporter ? (
         <ReporterRecord reporter={report.reporter} />
       ) : (
-        <Text variant="label">{t`Automatic flag`}</Text>
+        <Text variant="label">
+          {report.isAutomaticFlag
+            ? t`Automatic flag`
+            : t`This is about you, so the reporter and their note aren't shown.`}
+        </Text>
       )}
     </Entry>
   );

@@ -4,6 +4,7 @@ import { runTransaction, type Transaction } from '../../core/database/transactio
 import { recordModerationAction } from '../../core/moderation/log';
 import type { Services } from '../../core/services';
 import { AUTO_HIDE_REPORT_COUNT, closeReports, summarizeOpenReports } from './open-reports';
+import { isReportOnModerator } from './own-targets';
 import { lockTarget } from './targets';
 
 interface Dismissal {
@@ -47,6 +48,8 @@ export async function dismissReporter(services: Services, dismissal: Dismissal):
     .select(['reports.target_id', 'content.kind'])
     .where('reports.reporter_id', '=', dismissal.reporterId)
     .where('reports.status', '=', 'open')
+    // A row that left the queue with this dismissal would reveal its reporter.
+    .where((eb) => eb.not(isReportOnModerator(dismissal.moderatorId)))
     .execute();
   for (const report of reports) {
     const key: TargetKey = { targetType: report.kind ?? 'user', targetId: report.target_id };

@@ -6,15 +6,24 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../core/database/database';
 import { fetchPage } from '../../core/database/paging';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../../core/users';
+import { isReportOnModerator } from './own-targets';
 
-const REPORTER_RECORD = sql<Record<'openCount' | 'actionedCount' | 'dismissedCount', number>>`(
-  SELECT json_build_object(
-    'openCount', count(*) FILTER (WHERE filed.status = 'open'),
-    'actionedCount', count(*) FILTER (WHERE filed.status = 'actioned'),
-    'dismissedCount', count(*) FILTER (WHERE filed.status = 'dismissed')
-  )
-  FROM reports AS filed WHERE filed.reporter_id = reports.reporter_id
-)`;
+type ReporterRecord = Record<'openCount' | 'actionedCount' | 'dismissedCount', number>;
+
+function selectReporterRecord(
+  moderatorId: string,
+  reporterIdColumn: string,
+): RawBuilder<ReporterRecord> {
+  return sql`(
+    SELECT json_build_object(
+      'openCount', count(*) FILTER (WHERE status = 'open'),
+      'actionedCount', count(*) FILTER (WHERE status = 'actioned'),
+      'dismissedCount', count(*) FILTER (WHERE status = 'dismissed')
+    )
+    FROM reports
+    WHERE reporter_id = ${sql.ref(reporterIdColumn)} AND NOT ${isReportOnModerator(moderatorId)}
+  )`;
+}
 
 function selectProfile(db: Database, userIdColumn: string): RawBuilder<AuthorRow | null> {
   return jsonObjectFrom(
@@ -31,26 +40,32 @@ function toProfile(row: AuthorRow | null): Author | null {
 
 export function listReports(
   db: Database,
+  moderatorId: string,
   { targetId, cursor }: { targetId: string; cursor?: string },
 ): Promise<Page<Report>> {
   const query = db
-    .selectFrom('reports')
+    .selectFrom('reports as listed')
     .selectAll()
-    .select([selectProfile(db, 'reports.reporter_id').as('profile'), REPORTER_RECORD.as('record')])
+    .select([
+      selectProfile(db, 'listed.reporter_id').as('profile'),
+      selectReporterRecord(moderatorId, 'listed.reporter_id').as('record'),
+      isReportOnModerator(moderatorId, 'listed').as('is_on_moderator'),
+    ])
     .where('target_id', '=', targetId);
   return fetchPage(query, {
-    orderBy: 'reports.id',
+    orderBy: 'listed.id',
     direction: 'desc',
     cursor,
     toItem: (row) => ({
       id: row.id,
       reason: row.reason,
-      note: row.note,
+      note: row.is_on_moderator ? null : row.note,
       reportedText: row.reported_text,
       status: row.status,
       createdAt: row.created_at.toISOString(),
+      isAutomaticFlag: row.reporter_id === null,
       reporter:
-        row.reporter_id === null
+        row.reporter_id === null || row.is_on_moderator
           ? null
           : { id: row.reporter_id, profile: toProfile(row.profile), ...row.record },
     }),

@@ -30,6 +30,7 @@ const CHANGED_REPORTED_TEXT = sql<string | null>`(
 
 export async function listQueue(
   db: Database,
+  moderatorId: string,
   cursor: string | undefined,
 ): Promise<Page<QueueItem>> {
   const query = db
@@ -65,7 +66,8 @@ export async function listQueue(
       reportCount: row.reasons.reduce((sum, { count }) => sum + count, 0),
       reasons: row.reasons,
       flaggedReasons: row.flagged_reasons,
-      notes: row.notes,
+      // A note could identify the reporter to the author.
+      notes: summary.user?.id === moderatorId ? [] : row.notes,
       reportedText: row.reported_text,
     };
   });

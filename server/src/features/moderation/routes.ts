@@ -11,10 +11,10 @@ import { getTargetDetail } from './target-queries';
 export function registerModerationRoutes(context: RouteContext): void {
   const { addRoute, db } = context;
 
-  addRoute(endpoints.listQueue, ({ input }) => listQueue(db, input.cursor));
+  addRoute(endpoints.listQueue, ({ input, viewer }) => listQueue(db, viewer.id, input.cursor));
   addRoute(endpoints.countQueue, () => countQueue(db));
   addRoute(endpoints.getTarget, ({ input }) => getTargetDetail(db, input));
-  addRoute(endpoints.listReports, ({ input }) => listReports(db, input));
+  addRoute(endpoints.listReports, ({ input, viewer }) => listReports(db, viewer.id, input));
   addRoute(endpoints.listLog, ({ input }) => listLog(db, input));
 
   addRoute(endpoints.applyAction, ({ input, viewer }) =>
