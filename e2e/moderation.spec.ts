@@ -135,10 +135,28 @@ test("a reset nickname reaches the member's open app", async ({ app, createApp, 
 
   await app.pressButton('Member…');
   await app.pressButton('Reset the nickname');
-  await app.getControl('button', 'Cancel').waitFor();
+  await app.chooseOption('Personal information');
   await app.pressButton('Reset the nickname');
 
   await expect(memberApp.screen.getByText(/^メンバー\d{6}$/)).toBeVisible();
+});
+
+test('a reset tells the member the chosen rule instead of the reported one', async ({
+  app,
+  server,
+}) => {
+  const member = await createMember(server);
+  await addReports(server, member, 1, { reason: 'slander' });
+  await app.openAs(await createModerator(server), `/app/moderation/review/user/${member.user.id}`);
+
+  await app.pressButton('Member…');
+  await app.pressButton('Reset the nickname');
+  await app.chooseOption('Personal information');
+  await app.pressButton('Reset the nickname');
+
+  await expect(app.toast).toHaveText(app.translate('Nickname reset'));
+  const { items } = await member.callApi(api.listInbox);
+  expect(items).toMatchObject([{ kind: 'nicknameReset', reason: 'personalInfo' }]);
 });
 
 test('the moderation address shows Home to a member', async ({ app, server }) => {

@@ -4,14 +4,12 @@ import type { TargetKey } from '@atobanashi/contract/features/reports';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { ChipGroup } from '../../ui/Chip';
-import { getReasonOptions } from '../../ui/content/reason-labels';
 import { Checkbox } from '../../ui/form/Checkbox';
-import { Field } from '../../ui/form/Field';
 import { SaveError } from '../../ui/form/SaveError';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheet } from '../../ui/sheet/SheetProvider';
 import { Text } from '../../ui/Text';
+import { ReasonField } from './ReasonField';
 import { useDecision } from './use-decision';
 
 interface SanctionSheetProps {
@@ -23,7 +21,7 @@ interface SanctionSheetProps {
 
 /** Confirms a hide or a suspension, and chooses the rule that the member is told. */
 export function SanctionSheet({ action, targets, hasReports }: SanctionSheetProps): ReactNode {
-  const { t, i18n } = useLingui();
+  const { t } = useLingui();
   const { closeSheet } = useSheet();
   const { mutate, isPending, error } = useDecision(targets);
   const canAlsoHide =
@@ -34,8 +32,6 @@ export function SanctionSheet({ action, targets, hasReports }: SanctionSheetProp
   const contentCount = targets.filter(({ content }) => content !== null).length;
   const nicknames = [...new Set(targets.flatMap(({ user }) => user?.nickname ?? []))];
   const memberCount = nicknames.length;
-  const defaultOptions = hasReports ? [{ value: undefined, label: t`Most reported` }] : [];
-  const reasonLabel = t`Reason shown to them`;
   return (
     <Sheet
       title={
@@ -55,14 +51,12 @@ export function SanctionSheet({ action, targets, hasReports }: SanctionSheetProp
       }
     >
       {action === 'suspend' && <Text numberOfLines={3}>{nicknames.join(' / ')}</Text>}
-      <Field label={reasonLabel} hint={t`You can undo this from the log.`}>
-        <ChipGroup<ReportReason | undefined>
-          label={reasonLabel}
-          options={[...defaultOptions, ...getReasonOptions(i18n)]}
-          value={reason}
-          onChange={setReason}
-        />
-      </Field>
+      <ReasonField
+        value={reason}
+        onChange={setReason}
+        hasReports={hasReports}
+        hint={t`You can undo this from the log.`}
+      />
       {canAlsoHide && (
         <Checkbox
           label={t`Also hide this content`}
