@@ -2,6 +2,7 @@ import type { Endpoint } from './core/endpoint';
 import { accountEndpoints } from './features/accounts';
 import { authEndpoints } from './features/auth';
 import { blockEndpoints } from './features/blocks';
+import { contentEndpoints } from './features/content';
 import { experienceEndpoints } from './features/experiences';
 import { inboxEndpoints } from './features/inbox';
 import { insightEndpoints } from './features/insights';
@@ -22,6 +23,7 @@ export const allEndpoints = {
   ...accountEndpoints,
   ...authEndpoints,
   ...blockEndpoints,
+  ...contentEndpoints,
   ...experienceEndpoints,
   ...inboxEndpoints,
   ...insightEndpoints,

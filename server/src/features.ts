@@ -6,6 +6,7 @@ import { registerAccountRoutes } from './features/accounts/routes';
 import { purgeExpiredRowsJob } from './features/auth/jobs';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
+import { registerContentRoutes } from './features/content/routes';
 import { registerExperienceRoutes } from './features/experiences/routes';
 import { checkPushReceiptsJob, sendPushesJob } from './features/inbox/push-jobs';
 import { registerInboxRoutes } from './features/inbox/routes';
@@ -30,6 +31,7 @@ export function registerFeatureRoutes(context: RouteContext): void {
   registerAccountRoutes(context);
   registerAuthRoutes(context);
   registerBlockRoutes(context);
+  registerContentRoutes(context);
   registerExperienceRoutes(context);
   registerInboxRoutes(context);
   registerInsightRoutes(context);

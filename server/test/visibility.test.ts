@@ -151,6 +151,7 @@ const READS_WITHOUT_CONTENT: EndpointName[] = [
   'getTalkLibrary',
   'getTalkRevision',
   'listBlockedUsers',
+  'listContentVersions',
   'listEditableNews',
   'listNews',
 ];

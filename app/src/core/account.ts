@@ -9,8 +9,13 @@ import { applyContentEvent } from './data/content-events';
 import { EntityStore } from './data/entities';
 import { LiveConnection } from './data/live-connection';
 import { createQueryClient } from './data/query-client';
+import { revalidateSnapshot } from './data/revalidate-snapshot';
 import { restoreSnapshot, startSavingSnapshots, type Snapshot } from './data/snapshot';
 import { StoredValue } from './stored-value';
+import { createThrottledTask } from './throttle';
+
+// A reconnection refetches twice: when the network returns, and when the socket is ready.
+const REVALIDATION_DELAY_MS = 2000;
 
 export interface StoredAccountData {
   items: StoredValue<AccountItems>;
@@ -51,6 +56,11 @@ export class Account {
   readonly live: LiveConnection;
   readonly storage: AccountStorage;
   private readonly featureStores = new Map<StoreClass<unknown>, unknown>();
+  private readonly revalidationTask = createThrottledTask(
+    // After a failure, the next reconnection tries again.
+    () => void revalidateSnapshot(this).catch(() => undefined),
+    REVALIDATION_DELAY_MS,
+  );
   private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly options: AccountOptions) {
@@ -86,7 +96,9 @@ export class Account {
         () => connectivity.isOnline && connectivity.isForeground,
         (isActive) => isActive && this.refetchData(),
       ),
+      this.revalidationTask.cancel,
     ];
+    this.revalidationTask.schedule();
   }
 
   close(): void {
@@ -123,6 +135,7 @@ export class Account {
   private refetchData(): void {
     void this.refetchUser();
     void this.queryClient.invalidateQueries();
+    this.revalidationTask.schedule();
   }
 
   private handleApiError(error: ApiError): void {

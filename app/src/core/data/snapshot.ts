@@ -41,7 +41,7 @@ function keepRecentQueries(queries: SavedQuery[]): SavedQuery[] {
     });
 }
 
-function createSnapshot({ entities, queryClient }: DataSource): Snapshot {
+export function createSnapshot({ entities, queryClient }: DataSource): Snapshot {
   const dehydrated = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ meta, state }) =>
       meta?.isPersisted === true && state.data !== undefined,

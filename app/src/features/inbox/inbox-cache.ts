@@ -24,6 +24,21 @@ export function removeCachedEntriesByAuthor(source: DataSource, authorId: string
   updateCachedEntries(source, (entries) => entries.filter(({ author }) => author?.id !== authorId));
 }
 
+/** Reloads a cached list that no screen shows, so that excerpts of removed content leave the device. */
+export async function refreshInactiveInbox({ callApi, queryClient }: DataSource): Promise<void> {
+  const queryKey = getQueryKey(inboxEndpoints.listInbox);
+  const isInactive = (): boolean =>
+    queryClient.getQueryCache().find({ queryKey, type: 'inactive' }) !== undefined;
+  if (!isInactive()) return;
+  const firstPage = await callApi(inboxEndpoints.listInbox, {});
+  if (isInactive())
+    queryClient.setQueryData(
+      queryKey,
+      { pages: [firstPage], pageParams: [null] },
+      { updatedAt: 0 },
+    );
+}
+
 export async function markInboxRead(source: DataSource, lastReadId: string): Promise<void> {
   const count = await source.callApi(inboxEndpoints.markInboxRead, { lastReadId });
   source.queryClient.setQueryData(getQueryKey(inboxEndpoints.countUnread), count);

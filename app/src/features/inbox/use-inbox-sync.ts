@@ -5,7 +5,7 @@ import { useAccount, useApp } from '../../core/context';
 import { invalidateEndpoints } from '../../core/data/query-client';
 import { useRootNavigation } from '../../core/navigation';
 import { createThrottledTask } from '../../core/throttle';
-import { removeCachedEntriesByAuthor } from './inbox-cache';
+import { refreshInactiveInbox, removeCachedEntriesByAuthor } from './inbox-cache';
 import { PushStore } from './push-store';
 
 /** A burst of events within this delay causes one refetch. */
@@ -33,6 +33,24 @@ export function useInboxSync(): void {
       refetchTask.cancel();
     };
   }, [account]);
+
+  useEffect(() => {
+    // After a failure, the next event or reconnection tries again.
+    const refreshTask = createThrottledTask(
+      () => void refreshInactiveInbox(account).catch(() => undefined),
+      REFETCH_DELAY_MS,
+    );
+    const subscriptions = [
+      account.live.addEventListener((event) => {
+        if (event.type === 'inboxChanged') refreshTask.schedule();
+      }),
+      autorun(() => {
+        if (connectivity.isOnline && connectivity.isForeground) refreshTask.schedule();
+      }),
+      refreshTask.cancel,
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [account, connectivity]);
 
   useEffect(
     () =>
