@@ -86,25 +86,34 @@ test.describe('the form', () => {
     await expect(app.getEntry(BODY)).toBeVisible();
   });
 
-  test('says that the earlier text went through, and keeps the changed text', async ({
-    app,
-    server,
-  }) => {
-    await fillExperienceForm(app, BODY);
-    await dropResponses(app.page, `${server.url}/experiences`, 3);
-    await app.pressButton('Post');
-    await expect(app.getMessage("Couldn't save — retry")).toBeVisible();
+  test.describe('that is changed and sent again after a lost response', () => {
+    test.beforeEach(async ({ app, server }) => {
+      await fillExperienceForm(app, BODY);
+      await dropResponses(app.page, `${server.url}/experiences`, 3);
+      await app.pressButton('Post');
+      await app.getMessage("Couldn't save — retry").waitFor();
+      await app.fillField('Impressions', EDITED_BODY);
+      await app.pressButton('Post');
+    });
 
-    await app.fillField('Impressions', EDITED_BODY);
-    await app.pressButton('Post');
+    test('says that the earlier text went through, and keeps the changed text', async ({ app }) => {
+      await app.pressButton('Cancel');
 
-    await expect(
-      app.getMessage(
-        'Your earlier text was already posted. Your changes are still here, and sending them makes a new post.',
-      ),
-    ).toBeVisible();
-    await expect(app.getControl('textbox', 'Impressions')).toHaveValue(EDITED_BODY);
-    expect(await countSavedPosts()).toBe(1);
+      await expect(
+        app.getMessage(
+          'Your earlier text was already posted. Your changes are still here, and sending them makes a new post.',
+        ),
+      ).toBeVisible();
+      await expect(app.getControl('textbox', 'Impressions')).toHaveValue(EDITED_BODY);
+      expect(await countSavedPosts()).toBe(1);
+    });
+
+    test('can replace the earlier text instead of posting twice', async ({ app }) => {
+      await app.pressButton('Replace it');
+
+      await expect(app.getEntry(EDITED_BODY)).toBeVisible();
+      expect(await countSavedPosts()).toBe(1);
+    });
   });
 
   test('posts once when it is reopened during a slow save and sent again', async ({
@@ -136,6 +145,21 @@ test.describe('the form', () => {
     ).toBeVisible();
     await expect(app.getControl('textbox', 'Impressions')).toHaveValue(BODY);
   });
+});
+
+test("a new post clears Home's filters that would hide it", async ({ app }) => {
+  await app.openAs(member);
+  await app.pressButton('App');
+  await app.screen.getByRole('radio', { name: 'Pairs' }).click();
+  await app.pressButton('Share an experience');
+
+  await fillExperienceForm(app, BODY);
+  await app.pressButton('Post');
+  await app.getControl('heading', 'Experience').waitFor();
+  await app.pressButton('Back');
+
+  await expect(app.getControl('button', 'App')).toBeVisible();
+  await expect(app.getEntry(BODY)).toBeVisible();
 });
 
 test.describe("the member's own post", () => {

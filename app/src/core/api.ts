@@ -52,6 +52,7 @@ function toApiError(error: unknown): ApiError {
   const retryAfterSeconds = Number(failure.response?.headers.get('retry-after')) || undefined;
   return new ApiError(failure.data.code, failure.data.message, {
     fields: failure.data.fields,
+    contentId: failure.data.contentId,
     retryAfterSeconds,
   });
 }

@@ -40,10 +40,13 @@ export interface ErrorBody {
   /** For developers. The app words `code` and `fields` in the member's language. */
   message: string;
   fields?: FieldErrors;
+  /** With `already_sent`: the content that the key created, unless it has been deleted. */
+  contentId?: string;
 }
 
 interface ErrorDetails {
   fields?: FieldErrors;
+  contentId?: string;
   retryAfterSeconds?: number;
 }
 
@@ -51,6 +54,7 @@ interface ErrorDetails {
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly fields?: FieldErrors;
+  readonly contentId?: string;
   readonly retryAfterSeconds?: number;
 
   constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
@@ -58,6 +62,7 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.code = code;
     this.fields = details.fields;
+    this.contentId = details.contentId;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

@@ -1,3 +1,4 @@
+import { ApiError } from '@atobanashi/contract/core/errors';
 import type { MessageDescriptor } from '@lingui/core';
 import { useLingui } from '@lingui/react/macro';
 import { observer } from 'mobx-react-lite';
@@ -11,6 +12,8 @@ import { usePost } from '../../core/data/use-content';
 import { useDraftForm, type DraftForm } from '../../core/forms/use-draft-form';
 import { useRootNavigation } from '../../core/navigation';
 import { PostPlaceholder } from '../../ui/content/PostPlaceholder';
+import { ConfirmSheet } from '../../ui/sheet/ConfirmSheet';
+import { useSheet } from '../../ui/sheet/SheetProvider';
 import { EDITABLE_POST_KINDS, type EditablePost } from './post-kinds';
 
 export interface PostFormProps<Values extends FieldValues> {
@@ -42,20 +45,61 @@ function storeSavedPost(source: DataSource, post: EditablePost): EditablePost {
   return post;
 }
 
+interface NewPostEditorProps<Values extends FieldValues> extends EditorProps<Values> {
+  onPosted?(id: string): void;
+}
+
 export function NewPostEditor<Values extends FieldValues>({
   config,
-}: EditorProps<Values>): ReactNode {
+  onPosted,
+}: NewPostEditorProps<Values>): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
   const navigation = useRootNavigation();
+  const { openSheet } = useSheet();
   const draftForm = useDraftForm({
     draftKey: `${config.kind}.new`,
     schema: config.schema,
     defaultValues: config.emptyValues,
-    sendValues: async (values, idempotencyKey) =>
-      storeSavedPost(account, await config.createPost(account.callApi, values, idempotencyKey)),
-    onSent: ({ kind, id }) => navigation.replace(EDITABLE_POST_KINDS[kind].detailScreen, { id }),
+    sendValues: createPost,
+    onSent: showPost,
   });
+
+  async function createPost(values: Values, idempotencyKey: string): Promise<EditablePost> {
+    try {
+      return storeSavedPost(
+        account,
+        await config.createPost(account.callApi, values, idempotencyKey),
+      );
+    } catch (error) {
+      const earlierPostId = error instanceof ApiError ? error.contentId : undefined;
+      if (earlierPostId !== undefined && navigation.isFocused())
+        offerUpdate({ ...values, id: earlierPostId });
+      throw error;
+    }
+  }
+
+  /** After a lost response, sending a corrected draft would publish the same story twice. */
+  function offerUpdate(changes: Values & { id: string }): void {
+    openSheet(
+      <ConfirmSheet
+        title={t`Your earlier text was already posted`}
+        message={t`It arrived just before the connection dropped. You can replace it with what you have now.`}
+        confirmLabel={t`Replace it`}
+        onConfirm={async () => {
+          const post = storeSavedPost(account, await config.updatePost(account.callApi, changes));
+          draftForm.discardDraft();
+          if (navigation.isFocused()) showPost(post);
+        }}
+      />,
+    );
+  }
+
+  function showPost({ kind, id }: EditablePost): void {
+    onPosted?.(id);
+    navigation.replace(EDITABLE_POST_KINDS[kind].detailScreen, { id });
+  }
+
   return (
     <config.Form title={t(config.newTitle)} submitLabel={t`Post`} draftForm={draftForm} isNewPost />
   );

@@ -5,9 +5,11 @@ import {
 } from '@atobanashi/contract/features/experiences';
 import { msg } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
+import { useAccount } from '../../core/context';
 import type { ScreenProps } from '../../core/navigation';
 import { ExistingPostEditor, NewPostEditor, type PostEditorConfig } from '../content/PostEditors';
 import { ExperienceForm } from './ExperienceForm';
+import { FeedStore } from './feed-store';
 
 const EDITOR_CONFIG: PostEditorConfig<ExperienceInput> = {
   kind: 'experience',
@@ -22,7 +24,8 @@ const EDITOR_CONFIG: PostEditorConfig<ExperienceInput> = {
 };
 
 export function NewExperienceScreen(): ReactNode {
-  return <NewPostEditor config={EDITOR_CONFIG} />;
+  const feed = useAccount().getStore(FeedStore);
+  return <NewPostEditor config={EDITOR_CONFIG} onPosted={feed.revealPost} />;
 }
 
 export function EditExperienceScreen({ route }: ScreenProps<'EditExperience'>): ReactNode {

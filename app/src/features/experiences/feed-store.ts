@@ -1,5 +1,6 @@
 import {
   matchesFeedFilters,
+  toFeedFilterFields,
   type FeedFilterFields,
   type FeedFilters,
 } from '@atobanashi/contract/features/experiences';
@@ -29,6 +30,13 @@ export class FeedStore {
 
   setFilters(filters: FeedFilters): void {
     this.filters = filters;
+  }
+
+  /** Clears the filters if they exclude the experience `id`. */
+  revealPost(id: string): void {
+    const experience = this.account.entities.getContent('experience', id);
+    if (experience && !matchesFeedFilters(toFeedFilterFields(experience), this.filters))
+      this.filters = {};
   }
 
   /** Returns the arrivals that pass the filters and are newer than the post `newestShownId`. */

@@ -30,12 +30,14 @@ export async function findIdempotentContentId(
   if (idempotencyKey === undefined) return undefined;
   const earlier = await db
     .selectFrom('content')
-    .select(['id', 'request_hash'])
+    .select(['id', 'status', 'request_hash'])
     .where('author_id', '=', viewer.id)
     .where('idempotency_key', '=', idempotencyKey)
     .executeTakeFirst();
   if (earlier && !earlier.request_hash?.equals(hashInput(input))) {
-    throw new ApiError('already_sent', 'This Idempotency-Key was already used with other content');
+    throw new ApiError('already_sent', 'This Idempotency-Key was already used with other content', {
+      contentId: earlier.status === 'deleted' ? undefined : earlier.id,
+    });
   }
   return earlier?.id;
 }

@@ -17,6 +17,7 @@ const ERROR_SCHEMA = {
     code: { type: 'string', enum: Object.keys(STATUS_BY_ERROR_CODE) },
     message: { type: 'string' },
     fields: { type: 'object', additionalProperties: { type: 'string', enum: FIELD_ERROR_CODES } },
+    contentId: { type: 'string' },
   },
 };
 
