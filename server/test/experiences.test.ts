@@ -97,6 +97,16 @@ describe('an idempotency key', () => {
     expect(await getOutcome(postWithKey(author, EDITED_BODY))).toBe('already_sent');
   });
 
+  test('names the earlier post when it is refused', async () => {
+    const headers = { 'idempotency-key': 'lost-response' };
+    const { id } = await author.callApi(api.createExperience, EXPERIENCE_INPUT, headers);
+
+    const changedInput = { ...EXPERIENCE_INPUT, body: EDITED_BODY };
+    const response = await author.sendRequest(api.createExperience, changedInput, headers);
+
+    expect(await response.json()).toMatchObject({ code: 'already_sent', contentId: id });
+  });
+
   test('belongs to one member', async () => {
     const { id } = await postWithKey(author);
 
@@ -168,6 +178,19 @@ describe('an existing experience', () => {
       ...EXPERIENCE_INPUT,
       satisfaction: 2,
       edited: true,
+    });
+  });
+
+  test.each([
+    ['no field', {}],
+    ['its current values', { ...EXPERIENCE_INPUT, outcome: null, troubleTags: [] }],
+    ['another spelling of its app', { appName: 'ペアーズ' }],
+  ])('is not marked as edited by an edit with %s', async (_name, changes) => {
+    await author.callApi(api.updateExperience, { id, ...changes });
+
+    expect(await author.callApi(api.getExperience, { id })).toMatchObject({
+      edited: false,
+      version: 1,
     });
   });
 

@@ -75,6 +75,14 @@ test('an edit changes only the given fields', async () => {
   });
 });
 
+test('an edit with the current values does not mark the question as edited', async () => {
+  const { asker, id } = await createQuestion();
+
+  const question = await asker.callApi(api.updateQuestion, { id, ...QUESTION_INPUT });
+
+  expect(question).toMatchObject({ edited: false, version: 1 });
+});
+
 test('refuses an edit after 24 hours', async () => {
   const { asker, id } = await createQuestion();
   server.clock.offsetMs = 24 * HOUR_MS;

@@ -1,18 +1,18 @@
+import { isDeepStrictEqual } from 'node:util';
 import { isWithinEditWindow } from '@atobanashi/contract/core/content';
 import { ApiError } from '@atobanashi/contract/core/errors';
 import type { Transaction } from '../database/transaction';
 import { flagContent } from '../moderation/flags';
 import { notifyContentChanged } from './events';
-import { lockOwnContent, type OwnContentKey } from './ownership';
+import { lockOwnContent, type LockedContent, type OwnContentKey } from './ownership';
 import { toTextColumns, type ContentText } from './rows';
 import { writeSearchDocument } from './search-document';
 
-/** Applies `changes` to the viewer's own post and marks it as edited. Its status stays. */
-export async function editOwnPost(
+/** Locks the viewer's own post. Rejects once its edit window has closed. */
+export async function lockEditablePost(
   transaction: Transaction,
   key: OwnContentKey,
-  changes: Partial<ContentText>,
-): Promise<void> {
+): Promise<LockedContent> {
   const post = await lockOwnContent(transaction, key);
   if (!isWithinEditWindow(post.created_at, transaction.now)) {
     throw new ApiError(
@@ -20,6 +20,19 @@ export async function editOwnPost(
       'A post can be edited for 24 hours after its creation',
     );
   }
+  return post;
+}
+
+export function hasChanges<Post extends object>(post: Post, changes: Partial<Post>): boolean {
+  return !isDeepStrictEqual({ ...post, ...changes }, post);
+}
+
+/** Applies `changes` to the text of `post` and marks it as edited. Its status stays. */
+export async function writePostEdit(
+  transaction: Transaction,
+  post: LockedContent,
+  changes: Partial<ContentText>,
+): Promise<void> {
   const text = { title: changes.title ?? post.title, body: changes.body ?? post.body };
   const edited = await transaction.db
     .updateTable('content')

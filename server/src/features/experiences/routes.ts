@@ -3,7 +3,7 @@ import {
   toFeedFilterFields,
 } from '@atobanashi/contract/features/experiences';
 import { createPost } from '../../core/content/create-post';
-import { editOwnPost } from '../../core/content/edit-post';
+import { hasChanges, lockEditablePost, writePostEdit } from '../../core/content/edit-post';
 import { deleteOwnContent } from '../../core/content/status';
 import { fetchPage } from '../../core/database/paging';
 import { runTransaction } from '../../core/database/transaction';
@@ -70,7 +70,14 @@ export function registerExperienceRoutes(context: RouteContext): void {
   addRoute(endpoints.updateExperience, async ({ input: { id, ...changes }, viewer }) => {
     await throttles.edits.consumePoint(viewer.id);
     return runTransaction(context, async (transaction) => {
-      await editOwnPost(transaction, { id, kind: 'experience', viewerId: viewer.id }, changes);
+      const post = await lockEditablePost(transaction, {
+        id,
+        kind: 'experience',
+        viewerId: viewer.id,
+      });
+      const current = await getExperience(transaction.db, viewer.id, id);
+      if (!hasChanges(current, changes)) return current;
+      await writePostEdit(transaction, post, changes);
       const edited = { ...(await getExperience(transaction.db, viewer.id, id)), ...changes };
       await transaction.db
         .updateTable('experiences')

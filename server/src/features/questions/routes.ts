@@ -1,7 +1,7 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
 import { questionEndpoints as endpoints } from '@atobanashi/contract/features/questions';
 import { createPost } from '../../core/content/create-post';
-import { editOwnPost } from '../../core/content/edit-post';
+import { hasChanges, lockEditablePost, writePostEdit } from '../../core/content/edit-post';
 import { setHelpfulMark } from '../../core/content/helpful-mark';
 import { lockOwnContent } from '../../core/content/ownership';
 import { deleteOwnContent } from '../../core/content/status';
@@ -51,10 +51,18 @@ export function registerQuestionRoutes(context: RouteContext): void {
     }),
   );
 
-  addRoute(endpoints.updateQuestion, async ({ input: { id, category, ...text }, viewer }) => {
+  addRoute(endpoints.updateQuestion, async ({ input: { id, ...changes }, viewer }) => {
     await throttles.edits.consumePoint(viewer.id);
     return runTransaction(context, async (transaction) => {
-      await editOwnPost(transaction, { id, kind: 'question', viewerId: viewer.id }, text);
+      const post = await lockEditablePost(transaction, {
+        id,
+        kind: 'question',
+        viewerId: viewer.id,
+      });
+      const current = await getQuestion(transaction.db, viewer.id, id);
+      if (!hasChanges(current, changes)) return current;
+      const { category, ...text } = changes;
+      await writePostEdit(transaction, post, text);
       if (text.title) await writeQuestionKeywords(transaction, id, text.title);
       if (category)
         await transaction.db
