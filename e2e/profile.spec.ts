@@ -54,6 +54,43 @@ test('a picked file that is no image is refused', async ({ app }) => {
   await expect(app.toast).toHaveText(app.translate("Couldn't open that image. Try another."));
 });
 
+test.describe('leaving a changed profile', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.pressButton('Edit profile');
+    await app.fillField('Nickname', 'なつき');
+  });
+
+  test('asks first, and Cancel keeps the text', async ({ app }) => {
+    await app.pressButton('Back');
+    await app.pressButton('Cancel');
+
+    await expect(app.getControl('textbox', 'Nickname')).toHaveValue('なつき');
+  });
+
+  test("asks after the browser's Back too", async ({ app }) => {
+    await app.page.goBack();
+    await app.pressButton('Cancel');
+
+    await expect(app.getControl('textbox', 'Nickname')).toHaveValue('なつき');
+  });
+
+  test('saves nothing on Discard', async ({ app }) => {
+    await app.pressButton('Back');
+    await app.pressButton('Discard');
+
+    await expect(app.getControl('button', 'Settings')).toBeVisible();
+    expect((await member.callApi(api.getProfile)).nickname).toBe(member.user.nickname);
+  });
+});
+
+test('leaving an unchanged profile asks nothing', async ({ app }) => {
+  await app.pressButton('Edit profile');
+
+  await app.pressButton('Back');
+
+  await expect(app.getControl('button', 'Settings')).toBeVisible();
+});
+
 test('the language switches at once, and stays after a reload', async ({ app }) => {
   const englishHeading = app.screen.getByRole('heading', { name: 'Settings' });
   await app.pressButton('Settings');

@@ -106,6 +106,16 @@ test('22 kana that convert to a 12-character nickname are accepted', async ({ ap
   await expect(app.screen.getByText(nickname, { exact: true })).toBeVisible();
 });
 
+test('leaving the profile setup asks before a typed nickname is lost', async ({ app, server }) => {
+  await signInWithCode(app, server, createEmail());
+  await app.fillField('Nickname', 'こはる');
+
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+
+  await expect(app.getControl('textbox', 'E-mail address')).toBeVisible();
+});
+
 test('a nickname that is taken is refused beside its field', async ({ app, server }) => {
   await createMember(server, { nickname: 'こはる' });
   await signInWithCode(app, server, createEmail());

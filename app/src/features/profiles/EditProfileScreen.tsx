@@ -1,5 +1,6 @@
 import { profileEndpoints, profileInputSchema } from '@atobanashi/contract/features/profiles';
 import { useLingui } from '@lingui/react/macro';
+import { usePreventRemove } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../core/context';
@@ -8,6 +9,7 @@ import type { ScreenProps } from '../../core/navigation';
 import { Button } from '../../ui/Button';
 import { FormBody } from '../../ui/form/FormBody';
 import { SaveError } from '../../ui/form/SaveError';
+import { useDiscardPrompt } from '../../ui/form/use-discard-prompt';
 import { Screen } from '../../ui/Screen';
 import { saveAvatar, type AvatarChange } from './AvatarPicker';
 import { ProfileFields } from './ProfileFields';
@@ -18,6 +20,7 @@ export const EditProfileScreen = observer(function EditProfileScreen({
   const { t } = useLingui();
   const account = useAccount();
   const { user, callApi } = account;
+  const confirmDiscard = useDiscardPrompt();
   const [avatarChange, setAvatarChange] = useState<AvatarChange>();
 
   const { form, submitForm, isSaving, saveError } = useSaveForm({
@@ -29,6 +32,11 @@ export const EditProfileScreen = observer(function EditProfileScreen({
       if (navigation.isFocused()) navigation.goBack();
     },
   });
+
+  const hasChanges = form.formState.isDirty || avatarChange !== undefined;
+  usePreventRemove(hasChanges && !isSaving, ({ data }) =>
+    confirmDiscard(() => navigation.dispatch(data.action)),
+  );
 
   return (
     <Screen

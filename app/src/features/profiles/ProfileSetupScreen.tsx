@@ -15,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/form/Checkbox';
 import { FormBody } from '../../ui/form/FormBody';
 import { SaveError } from '../../ui/form/SaveError';
+import { useDiscardPrompt } from '../../ui/form/use-discard-prompt';
 import { MenuRow } from '../../ui/MenuRow';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -42,6 +43,7 @@ export function ProfileSetupScreen(): ReactNode {
   const { session } = useApp();
   const { openSheet } = useSheet();
   const showToast = useToast();
+  const confirmDiscard = useDiscardPrompt();
   const [avatarChange, setAvatarChange] = useState<AvatarChange>();
   const [isAgeConfirmed, setIsAgeConfirmed] = useState(false);
 
@@ -61,6 +63,13 @@ export function ProfileSetupScreen(): ReactNode {
     saveValues: createProfile,
   });
 
+  const hasInput = form.formState.isDirty || Boolean(avatarChange);
+
+  function leaveSetup(): void {
+    if (hasInput) confirmDiscard(() => session.signOut());
+    else void session.signOut();
+  }
+
   function showRules(): void {
     openSheet(
       <Sheet title={t`Community rules`}>
@@ -72,7 +81,7 @@ export function ProfileSetupScreen(): ReactNode {
   return (
     <Screen
       title={t`Set up your profile`}
-      onBack={() => session.signOut()}
+      onBack={leaveSetup}
       footer={
         <>
           <SaveError error={saveError} />
