@@ -25,6 +25,21 @@ test('highlights a match that lies beyond the excerpt and differs by folding', a
   await expect(app.screen.getByTestId('match')).toHaveText(['プラネタリウム']);
 });
 
+test("an app's name leads to its experiences although no text holds it", async ({
+  app,
+  server,
+}) => {
+  const member = await createMember(server);
+  await postExperience(member, { appName: 'Pairs' });
+  await postExperience(member, { appName: 'Tinder' });
+  await app.openAs(member, '/app/search');
+
+  await app.fillField(SEARCH_FIELD, 'ペアーズ');
+  await app.pressButton('All {appLabel} experiences', { appLabel: 'Pairs' });
+
+  await expect(app.entries).toHaveText([/Pairs/]);
+});
+
 test('a deleted post leaves the results live', async ({ app, server }) => {
   const author = await createMember(server);
   const { id, title } = await postQuestion(author);

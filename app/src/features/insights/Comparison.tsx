@@ -7,7 +7,6 @@ import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../core/context';
-import { useRootNavigation } from '../../core/navigation';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Entry } from '../../ui/content/Entry';
@@ -17,9 +16,9 @@ import { Notice } from '../../ui/Notice';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/tokens';
-import { FeedStore } from '../experiences/feed-store';
 import { formatAppName } from '../experiences/labels';
 import { ShareExperienceButton } from '../experiences/ShareExperienceButton';
+import { useOpenFeed } from '../experiences/use-open-feed';
 import { ComparisonStore } from './comparison-store';
 import { MEASURES } from './measures';
 
@@ -31,7 +30,7 @@ export const Comparison = observer(function Comparison({
 }): ReactNode {
   const { t, i18n } = useLingui();
   const account = useAccount();
-  const navigation = useRootNavigation();
+  const openFeed = useOpenFeed();
   const { filters, measure, setFilters } = account.getStore(ComparisonStore);
   const { description, getFigure, Chart } = MEASURES[measure];
   const isFiltered = Object.values(filters).some((value) => value !== undefined);
@@ -44,8 +43,7 @@ export const Comparison = observer(function Comparison({
   );
 
   function openPosts(appName: string, figureFilters: FeedFilters = {}): void {
-    account.getStore(FeedStore).setFilters({ ...filters, ...figureFilters, appName });
-    navigation.popTo('Tabs', { screen: 'Home' });
+    openFeed({ ...filters, ...figureFilters, appName });
   }
 
   return (

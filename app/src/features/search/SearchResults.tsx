@@ -9,6 +9,7 @@ import { usePagedQuery } from '../../core/data/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/list/PagedList';
 import { AskButton } from '../questions/AskButton';
+import { AppFeedLinks } from './AppFeedLinks';
 import { SearchResultCard } from './SearchResultCard';
 
 export const SearchResults = observer(function SearchResults({
@@ -32,6 +33,7 @@ export const SearchResults = observer(function SearchResults({
   return (
     <PagedList
       query={{ ...query, items }}
+      header={<AppFeedLinks terms={terms} />}
       renderItem={(result) => <SearchResultCard result={result} terms={terms} />}
       emptyState={
         <EmptyState
