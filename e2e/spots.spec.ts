@@ -160,6 +160,20 @@ test('"Tell a friend" shares the place, the time and the check-in time', async (
     ]);
 });
 
+test('"Tell a friend" sets a common time that has passed today for tomorrow', async ({
+  app,
+  server,
+}) => {
+  await postSpot(await createMember(server));
+  await openSpotSheet(app, await createMember(server));
+  await app.page.clock.setFixedTime('2027-02-12T21:10:00+09:00');
+  await app.pressButton('Tell a friend');
+
+  await app.screen.getByRole('radio', { name: '15:00' }).click();
+
+  await expect(app.screen.getByText('2月13日(土) 15:00')).toBeVisible();
+});
+
 test('"Tell a friend" copies the plan where there is no share sheet', async ({ app, server }) => {
   await app.page.addInitScript('delete Navigator.prototype.share');
   await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);

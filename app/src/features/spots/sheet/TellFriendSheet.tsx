@@ -6,8 +6,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useApp } from '../../../core/context';
 import { Button } from '../../../ui/Button';
+import { ChipGroup } from '../../../ui/Chip';
 import { SaveError } from '../../../ui/form/SaveError';
-import { Column } from '../../../ui/Layout';
+import { Column, Row } from '../../../ui/Layout';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
@@ -18,8 +19,15 @@ import { Stepper } from './Stepper';
 const HALF_HOUR_MS = 30 * 60 * 1000;
 const DAY_MS = 48 * HALF_HOUR_MS;
 const DEFAULT_CHECK_IN_DELAY_MS = 4 * HALF_HOUR_MS;
+const COMMON_MEETING_HOURS = [12, 15, 19];
 const DAY_FORMAT = { month: 'short', day: 'numeric', weekday: 'short' } as const;
 const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' } as const;
+
+/** Returns `hour` o'clock on the day of `time`, or on the next day if that precedes `earliestTime`. */
+function getTimeAtHour(time: number, hour: number, earliestTime: number): number {
+  const sameDayTime = new Date(time).setHours(hour, 0, 0, 0);
+  return sameDayTime >= earliestTime ? sameDayTime : new Date(time).setHours(hour + 24, 0, 0, 0);
+}
 
 /** Composes a plan for the share sheet. Nothing is stored or sent to the server. */
 export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
@@ -30,6 +38,9 @@ export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
   const [meetingTime, setMeetingTime] = useState(earliestTime + 2 * HALF_HOUR_MS);
   const [checkInDelayMs, setCheckInDelayMs] = useState(DEFAULT_CHECK_IN_DELAY_MS);
   const checkInTime = meetingTime + checkInDelayMs;
+  const commonTimes = COMMON_MEETING_HOURS.map((hour) =>
+    getTimeAtHour(meetingTime, hour, earliestTime),
+  );
   const share = useMutation({ mutationFn: platform.shareText });
 
   function formatTime(time: number, format: Intl.DateTimeFormatOptions): string {
@@ -83,6 +94,17 @@ export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
           canDecrease={meetingTime > earliestTime}
           onStep={(direction) => setMeetingTime(meetingTime + direction * HALF_HOUR_MS)}
         />
+        <Row style={styles.shortcuts}>
+          <ChipGroup
+            label={t`Meeting time`}
+            options={commonTimes.map((time) => ({
+              value: time,
+              label: formatTime(time, TIME_FORMAT),
+            }))}
+            value={meetingTime}
+            onChange={setMeetingTime}
+          />
+        </Row>
         <Stepper
           label={t`Check-in time`}
           valueText={formatTime(checkInTime, TIME_FORMAT)}
@@ -98,6 +120,7 @@ export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  shortcuts: { justifyContent: 'flex-end' },
   preview: {
     padding: SPACE.md,
     borderWidth: 1,
