@@ -93,11 +93,21 @@ test('a draft question survives a reload', async ({ app, server }) => {
   await app.openAs(await createMember(server), '/app/questions/new');
   await app.chooseOption('Safety');
   await app.fillField('Title', QUESTION_INPUT.title);
+  await app.fillField('Details (optional)', QUESTION_INPUT.body);
 
   await app.page.reload();
 
+  await expect(app.getControl('textbox', 'Details (optional)')).toHaveValue(QUESTION_INPUT.body);
   await expect(app.getControl('textbox', 'Title')).toHaveValue(QUESTION_INPUT.title);
   await expect(app.getControl('radio', 'Safety')).toBeChecked();
+});
+
+test('an answer raises the inbox badge on the Questions tab', async ({ app, server }) => {
+  const { asker } = await createAnsweredQuestion(server);
+
+  await app.openAs(asker, '/app/questions');
+
+  await expect(app.getControl('button', 'Inbox, {badge} unread', { badge: 2 })).toBeVisible();
 });
 
 test('the asker edits a question', async ({ app, server }) => {

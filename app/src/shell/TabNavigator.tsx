@@ -60,6 +60,7 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
         // Already the default on iOS. Five scaled labels do not fit the bar.
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
+        tabBarBadgeStyle: styles.badge,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
@@ -87,5 +88,7 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', elevation: 0 },
+  // By default a badge is no wider than its icon, which truncates three digits.
+  badge: { maxWidth: 44, fontSize: 11 },
   label: { fontSize: 10, lineHeight: 15, fontWeight: '600' },
 });

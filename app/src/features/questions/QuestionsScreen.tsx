@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { FilterBar, FilterChip } from '../../ui/list/FilterBar';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { InboxButton } from '../inbox/InboxButton';
 import { DateSafetyLink } from '../safety/DateSafetyLink';
 import { SearchButton } from '../search/SearchButton';
 import { AskButton } from './AskButton';
@@ -34,7 +35,15 @@ export const QuestionsScreen = observer(function QuestionsScreen(): ReactNode {
   const query = useContentIds(questionEndpoints.listQuestions, { sort, category });
 
   return (
-    <Screen title={t`Questions`} actions={<SearchButton />}>
+    <Screen
+      title={t`Questions`}
+      actions={
+        <>
+          <SearchButton />
+          <InboxButton />
+        </>
+      }
+    >
       <FilterBar>
         <ChipGroup<typeof sort>
           label={t`Sort order`}
