@@ -25,6 +25,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['app/src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['useEffectEvent'],
+          message: 'React 19.2 never updates it inside memo or observer. Use use-latest-callback.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict],
     rules: {

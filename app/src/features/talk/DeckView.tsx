@@ -4,9 +4,10 @@ import { useIsFocused } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import { useApp } from '../../core/context';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -47,13 +48,13 @@ export function DeckView({ library, deck, onChange }: DeckViewProps): ReactNode 
   const goToPrevious = (): void => changeDeck(showPrevious(deck));
   const goToNext = (): void => changeDeck(showNext(deck));
 
-  const handleKeyPress = useEffectEvent((key: string) => {
+  const handleKeyPress = useLatestCallback((key: string) => {
     if (key === 'ArrowLeft') goToPrevious();
     if (key === 'ArrowRight') goToNext();
   });
   useEffect(
-    () => (isFocused ? platform.watchKeyPresses((key) => handleKeyPress(key)) : undefined),
-    [isFocused, platform],
+    () => (isFocused ? platform.watchKeyPresses(handleKeyPress) : undefined),
+    [isFocused, platform, handleKeyPress],
   );
 
   const topicText = topic && getTopicText(topic, i18n.locale);

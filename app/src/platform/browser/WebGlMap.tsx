@@ -1,6 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { AttributionControl, Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { toCameraOptions } from '../common/map-camera';
 import { MAX_ZOOM, MIN_ZOOM, type MapViewProps } from '../map';
 import { getMapWorkerUrl } from './config';
@@ -33,9 +34,11 @@ export function WebGlMap(props: MapViewProps): ReactNode {
   const appliedStyleUrl = useRef(styleUrl);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap>();
 
-  const reportFailure = useEffectEvent(props.onFailure);
-  const createInitialMap = useEffectEvent((container: HTMLElement) => createMap(container, props));
-  const reportCamera = useEffectEvent((map: MapLibreMap) => {
+  const reportFailure = useLatestCallback(props.onFailure);
+  const createInitialMap = useLatestCallback((container: HTMLElement) =>
+    createMap(container, props),
+  );
+  const reportCamera = useLatestCallback((map: MapLibreMap) => {
     const { lat, lng } = map.getCenter().wrap();
     appliedCamera.current = { lat, lng, zoom: map.getZoom() };
     props.onCameraChange(appliedCamera.current);
@@ -63,7 +66,7 @@ export function WebGlMap(props: MapViewProps): ReactNode {
       if (isStyleLoaded || originalEvent) reportCamera(map);
     });
     return () => map.remove();
-  }, []);
+  }, [createInitialMap, reportCamera, reportFailure]);
 
   useEffect(() => {
     if (!loadedMap || camera === appliedCamera.current) return;

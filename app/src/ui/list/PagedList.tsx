@@ -1,13 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import {
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useApp } from '../../core/context';
 import type { PagedQuery } from '../../core/data/use-paged-query';
 import { Divider } from '../Layout';
@@ -57,10 +51,10 @@ export const PagedList = observer(function PagedList<Item extends ListItem>({
   const position = `${query.key}:${items?.length}`;
   const isAtEnd = endReachedAt === position || items?.length === 0;
   const shouldFetchNextPage = isAtEnd && hasNextPage && !isFetching && !error;
-  const fetchNextPage = useEffectEvent(query.fetchNextPage);
+  const fetchNextPage = useLatestCallback(query.fetchNextPage);
   useEffect(() => {
     if (shouldFetchNextPage) fetchNextPage();
-  }, [shouldFetchNextPage]);
+  }, [shouldFetchNextPage, fetchNextPage]);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAccount, useApp } from '../../../core/context';
 import type { LocationResult } from '../../../platform/location';
 import { useToast } from '../../../ui/Toast';
@@ -30,10 +31,10 @@ export function useDeviceLocation(): () => Promise<void> {
   }
 
   // Also runs on a return from the system settings.
-  const updateAutomatically = useEffectEvent(() => void updateLocation(false));
+  const updateAutomatically = useLatestCallback(() => void updateLocation(false));
   useEffect(() => {
     if (isForeground) updateAutomatically();
-  }, [isForeground]);
+  }, [isForeground, updateAutomatically]);
 
   return async function centerOnDevice() {
     const { openSettings } = platform.location;
