@@ -20,7 +20,7 @@ await runCommand(async () => {
   await migrateDatabase(config.databaseUrl);
 
   const isAdded = await addSample(config);
-  if (!isAdded) return console.log('The database already holds the sample.');
-  console.log(`Added the sample. Sign in with any address, or as ${getSampleEmail('hana')}.`);
+  console.log(isAdded ? 'Added the sample.' : 'The database already holds the sample.');
+  console.log(`Sign in with any address, or as ${getSampleEmail('hana')}.`);
   console.log(`To moderate, sign in as ${SAMPLE_MODERATOR_EMAIL}. npm run dev prints each code.`);
 });

@@ -92,6 +92,27 @@ const SPOTS: SampleSpot[] = [
     position: [34.7072, 135.4995],
     comments: [['taku', '梅田にしては静かです。プリンの話で盛り上がりました。']],
   },
+  {
+    name: '大阪市立科学館',
+    category: 'activity',
+    address: '大阪府大阪市北区中之島',
+    position: [34.6913, 135.4915],
+    comments: [['aoi', 'プラネタリウムのあとは感想を言い合えるので、話題に困りませんでした。']],
+  },
+  {
+    name: '食堂かわべ（見本）',
+    category: 'restaurant',
+    address: '大阪府大阪市西区南堀江',
+    position: [34.6708, 135.4943],
+    comments: [['shun', '昼から開いていて、なんばから歩けます。初回のランチに使いやすいです。']],
+  },
+  {
+    name: '大阪城公園',
+    category: 'scenery',
+    address: '大阪府大阪市中央区大阪城',
+    position: [34.6863, 135.5266],
+    comments: [['riko', 'お堀を一周すると一時間ほど。途中にカフェもあって休みやすいです。']],
+  },
 ];
 
 async function addSpot(
