@@ -2,6 +2,7 @@
 // Writes the README's images to docs/screenshots/. With --all, writes every scene in every variant
 // to screenshots/ instead, or only those whose name (such as ja-320-dark/home) matches PATTERN.
 import { mkdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -15,6 +16,7 @@ import { startProductionStack } from '../server/test/support/server-process';
 import { findChromium } from './find-chromium';
 
 const PHONE = { width: 390, height: 844 };
+const LOCALES = ['ja', 'en'];
 const THEMES = ['light', 'dark'] as const;
 // Large text comes last, because it cannot be undone without a reload.
 const LAYOUTS = [
@@ -46,7 +48,7 @@ const { values: options, positionals } = parseArgs({
   options: { all: { type: 'boolean' } },
   allowPositionals: true,
 });
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
 
 async function createSceneApp(
   data: SceneData,
@@ -115,13 +117,25 @@ async function writeVariants(data: SceneData, sceneName: string, locale: string)
   await app?.page.context().close();
 }
 
-async function writeMatrix(data: SceneData, locale: string): Promise<void> {
-  for (const sceneName of Object.keys(SCENES)) {
-    await writeVariants(data, sceneName, locale).catch((error: unknown) => {
-      console.error(`Scene "${sceneName}" failed in locale "${locale}": ${String(error)}`);
-      process.exitCode = 1;
-    });
+async function writeMatrix(data: SceneData): Promise<void> {
+  const queue = Object.keys(SCENES).flatMap((sceneName) =>
+    LOCALES.map((locale) => ({ sceneName, locale })),
+  );
+
+  async function runWorker(): Promise<void> {
+    for (let job = queue.shift(); job; job = queue.shift()) {
+      try {
+        await writeVariants(data, job.sceneName, job.locale);
+      } catch (error) {
+        console.error(
+          `Scene "${job.sceneName}" failed in locale "${job.locale}": ${String(error)}`,
+        );
+        process.exitCode = 1;
+      }
+    }
   }
+
+  await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
 }
 
 /** Writes the scenes side by side, with rounded corners. */
@@ -164,7 +178,7 @@ async function writeStrip(
 const stack = await startProductionStack();
 try {
   const data = await createSceneData(stack);
-  if (options.all) await Promise.all([writeMatrix(data, 'ja'), writeMatrix(data, 'en')]);
+  if (options.all) await writeMatrix(data);
   else for (const strip of STRIPS) await writeStrip(data, strip);
 } finally {
   await browser.close();

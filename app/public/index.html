@@ -33,6 +33,10 @@
         line-break: strict;
         text-wrap: pretty;
       }
+      /* Otherwise earlier lines would rewrap during typing. */
+      textarea {
+        text-wrap: stable;
+      }
       /* Inside the control, where no scrolling parent clips it. */
       :focus-visible:not(input, textarea) {
         outline: 2px solid CanvasText;

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  BottomTabBar,
   createBottomTabNavigator,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
@@ -11,7 +13,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParamList } from '../core/navigation';
 import { HomeScreen } from '../features/experiences/HomeScreen';
@@ -40,6 +42,14 @@ function getTabOptions(title: string, icon: LucideIcon): BottomTabNavigationOpti
   };
 }
 
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return (
+    <View role="navigation">
+      <BottomTabBar {...props} />
+    </View>
+  );
+}
+
 export const TabNavigator = observer(function TabNavigator(): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
@@ -54,11 +64,13 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
         // Already the default on iOS. Five scaled labels do not fit the bar.
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary },
         tabBarLabelPosition: 'below-icon',
         tabBarBadgeStyle: styles.badge,
         tabBarLabelStyle: styles.label,
@@ -90,5 +102,6 @@ const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', elevation: 0 },
   // By default a badge is no wider than its icon, which truncates three digits.
   badge: { maxWidth: 44, fontSize: 11 },
-  label: { fontSize: 10, lineHeight: 15, fontWeight: '600' },
+  // The negative margin takes back the item's padding, so that "Questions" fits at 320 points.
+  label: { marginHorizontal: -5, maxWidth: 120, fontSize: 10, lineHeight: 15, fontWeight: '600' },
 });

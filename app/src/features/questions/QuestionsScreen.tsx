@@ -1,11 +1,9 @@
 import { questionEndpoints, type QuestionCategory } from '@atobanashi/contract/features/questions';
 import { useLingui } from '@lingui/react/macro';
-import { useScrollToTop } from '@react-navigation/native';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useRef, useState, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../core/context';
 import { useContentIds } from '../../core/data/use-paged-query';
 import { useRootNavigation } from '../../core/navigation';
@@ -14,6 +12,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { FilterBar, FilterChip } from '../../ui/list/FilterBar';
 import { PagedList } from '../../ui/list/PagedList';
+import { useTabListRef } from '../../ui/list/use-tab-list-ref';
 import { Screen } from '../../ui/Screen';
 import { InboxButton } from '../inbox/InboxButton';
 import { DateSafetyLink } from '../safety/DateSafetyLink';
@@ -26,8 +25,7 @@ export const QuestionsScreen = observer(function QuestionsScreen(): ReactNode {
   const { t, i18n } = useLingui();
   const { canWrite } = useAccount();
   const navigation = useRootNavigation();
-  const listRef = useRef<FlatList<string>>(null);
-  useScrollToTop(listRef);
+  const listRef = useTabListRef();
 
   // The default order is undefined, because the offline snapshot always keeps a list without input.
   const [sort, setSort] = useState<'unanswered'>();
