@@ -234,6 +234,16 @@ describe('deleting a spot', () => {
     ]);
   });
 
+  test('responds to a retry with not_found if the spot stayed unattributed', async () => {
+    const { author, reader, id } = await createSpotWithMembers();
+    await postSpotComment(reader, id);
+    await author.callApi(api.deleteSpot, { id });
+
+    await expect(author.callApi(api.deleteSpot, { id })).rejects.toMatchObject({
+      code: 'not_found',
+    });
+  });
+
   test('is forbidden to other members', async () => {
     const { reader, id } = await createSpotWithMembers();
 

@@ -45,7 +45,8 @@ export async function lockOwnContent(
     .where('status', '<>', 'deleted')
     .executeTakeFirstOrThrow(createNotFoundError);
   if (content.author_id === viewerId) return content;
-  throw content.is_visible
+  // A spot without an author was deleted by its author, whose retry expects `not_found`.
+  throw content.is_visible && content.author_id !== null
     ? new ApiError('forbidden', `Only the author may change ${kind} ${id}`)
     : createNotFoundError();
 }
