@@ -19,6 +19,7 @@ import {
   postQuestion,
   postReply,
 } from './support/fixtures';
+import { setLike } from './support/inbox';
 import { connectLive, openSocket } from './support/live-client';
 import { addReports, applyAction, getQueue, sendReport } from './support/moderation';
 import { countOutcomes, getOutcome, runConcurrently } from './support/outcomes';
@@ -33,10 +34,6 @@ function deleteAccount(member: MemberClient, posts: 'keep' | 'delete' = 'delete'
 
 function createTwoMembers() {
   return Promise.all([createMember(server), createMember(server)]);
-}
-
-function addLike(member: MemberClient, experienceId: string) {
-  return member.callApi(api.setReaction, { experienceId, kind: 'like', on: true });
 }
 
 async function hasBlockedQuery() {
@@ -132,7 +129,7 @@ describe('content', () => {
     const { id } = await postExperience(member);
     await deleteAccount(member, 'keep');
 
-    await Promise.all([postReply(reader, id), addLike(reader, id)]);
+    await Promise.all([postReply(reader, id), setLike(reader, id, true)]);
 
     const entries = server.db
       .selectFrom('inbox_entries')
@@ -183,8 +180,8 @@ describe('counters', () => {
   test("lose the member's reactions and keep the others", async () => {
     const [member, author] = await createTwoMembers();
     const { id } = await postExperience(author);
-    await addLike(author, id);
-    await addLike(member, id);
+    await setLike(author, id, true);
+    await setLike(member, id, true);
     await member.callApi(api.setReaction, { experienceId: id, kind: 'cheer', on: true });
 
     await deleteAccount(member, 'keep');
@@ -310,7 +307,7 @@ describe('the erasure', () => {
     const ids = await insertExperiences(server, author, 6);
     const sendWrites = (id: string) => [
       postReply(member, id),
-      addLike(member, id),
+      setLike(member, id, true),
       postExperience(member),
     ];
 
@@ -358,7 +355,7 @@ describe('the erasure', () => {
   test('is finished by concurrent jobs if the request ended after closing the account', async () => {
     const [member, author] = await createTwoMembers();
     const { id } = await postExperience(author);
-    await Promise.all([postReply(member, id), addLike(member, id), postSpot(member)]);
+    await Promise.all([postReply(member, id), setLike(member, id, true), postSpot(member)]);
     await runTransaction(server.services, (transaction) =>
       closeAccount(transaction, server.services.config.jwtSecret, {
         userId: member.user.id,

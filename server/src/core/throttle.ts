@@ -6,7 +6,7 @@ export interface Throttle {
   consumePoint(key: string): Promise<void>;
 }
 
-/** Returns a flood guard that counts in this process. For a limit across processes, see `Quota`. */
+/** Returns a rate limiter that counts in this process. For a limit across processes, see `Quota`. */
 export function createThrottle(limit: { maxCount: number; windowMs: number }): Throttle {
   const limiter = new RateLimiterMemory({
     points: limit.maxCount,

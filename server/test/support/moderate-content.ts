@@ -1,6 +1,6 @@
 import type { ContentKind } from '@atobanashi/contract/core/content';
-import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { createModerator } from './fixtures';
+import { applyAction } from './moderation';
 
 /** Hides or restores `content` as a new moderator. */
 export async function moderateContent(
@@ -8,10 +8,5 @@ export async function moderateContent(
   content: { kind: ContentKind; id: string },
   action: 'hide' | 'restore',
 ) {
-  const moderator = await createModerator(server);
-  await moderator.callApi(api.applyAction, {
-    targetType: content.kind,
-    targetId: content.id,
-    action,
-  });
+  await applyAction(await createModerator(server), action, content);
 }

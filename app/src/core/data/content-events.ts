@@ -4,7 +4,7 @@ import type { LiveEvent } from '@atobanashi/contract/live';
 import { isPostKind, POST_ENDPOINTS, type PostKind } from './content-types';
 import type { DataSource } from './query-client';
 
-/** Loads one post into the entity store, or removes it from there if it is gone. Returns `id`. */
+/** Loads one post into the entity store, or removes it from there on `not_found`. Returns `id`. */
 export async function loadPost(
   { callApi, entities }: DataSource,
   kind: PostKind,
@@ -46,9 +46,9 @@ export function applyContentEvent(account: DataSource & { user: User }, event: L
   } else if (event.type === 'contentChanged' || event.type === 'contentRemoved') {
     const content = entities.getAnyContent(event.id);
     if (!content || content.version >= event.version) return;
-    // An author still sees their own hidden content, so they ask the server what became of it.
-    const isGone = event.type === 'contentRemoved' && content.author?.id !== user.id;
-    if (isGone) entities.removeContent(event.id, event.version);
+    // An author still sees their own hidden content, so it is refetched instead of removed.
+    const shouldRemove = event.type === 'contentRemoved' && content.author?.id !== user.id;
+    if (shouldRemove) entities.removeContent(event.id, event.version);
     else refetchPost(account, event.id);
   }
 }

@@ -8,7 +8,7 @@ import type { Measure } from './comparison-store';
 interface MeasureDefinition {
   label: MessageDescriptor;
   description: MessageDescriptor;
-  /** Returns null if too few authors stand behind the figure. */
+  /** Returns null if the figure's denominator is below `MIN_AUTHOR_COUNT`. */
   getFigure(insight: AppInsight): number | null;
   Chart: ComponentType<AppChartProps>;
 }

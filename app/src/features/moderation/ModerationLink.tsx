@@ -8,7 +8,7 @@ import { Column, layoutStyles } from '../../ui/Layout';
 import { MenuRow } from '../../ui/MenuRow';
 import { useQueueBadge } from './use-queue-badge';
 
-/** My page's way into moderation. Renders nothing for other members. */
+/** The link from My page to the moderation screen. Renders nothing for other members. */
 export const ModerationLink = observer(function ModerationLink(): ReactNode {
   const { t } = useLingui();
   const { isModerator } = useAccount();

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../clock';
 import { createThrottle, type Throttle } from '../throttle';
 
-/** Per-member flood guards that several features count against together. */
+/** Per-member rate limiters that several features share. */
 export type SharedThrottles = Record<'replies' | 'reactions' | 'edits' | 'searches', Throttle>;
 
 export function createSharedThrottles(): SharedThrottles {

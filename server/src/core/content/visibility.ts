@@ -52,14 +52,20 @@ export function isOpenTo(viewerId: Operand<string>): RawBuilder<boolean> {
   return sql`content.status = 'visible' AND ${isNotBlockedBy(viewerId, 'content.author_id')}`;
 }
 
+/** Starts a read for a moderator. It ignores status and blocks. */
+export function selectAllContent(
+  db: Database,
+): SelectQueryBuilder<ContentSchema, 'content' | 'users', ContentRow> {
+  return db
+    .selectFrom('content')
+    .leftJoin('users', 'users.id', 'content.author_id')
+    .select(CONTENT_COLUMNS);
+}
+
 /** Starts every read of content for a member. */
 export function selectVisibleContent(
   db: Database,
   viewerId: Operand<string>,
 ): SelectQueryBuilder<ContentSchema, 'content' | 'users', ContentRow> {
-  return db
-    .selectFrom('content')
-    .leftJoin('users', 'users.id', 'content.author_id')
-    .select(CONTENT_COLUMNS)
-    .where(isVisibleTo(viewerId));
+  return selectAllContent(db).where(isVisibleTo(viewerId));
 }

@@ -6,7 +6,7 @@ import { createPool } from './pool';
 
 function discardLogMessage(): void {}
 
-/** Applies pending migrations. Processes that start together take turns. */
+/** Applies pending migrations. An advisory lock serialises concurrent processes. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const options = getConnectionOptions(databaseUrl);
   await withConnection(options, async (client) => {

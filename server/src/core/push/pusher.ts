@@ -4,7 +4,7 @@ export interface Push {
 }
 
 export interface PushFailure {
-  /** `unregistered`: the token is dead. `retryable`: a later attempt may work. `rejected`: none will. */
+  /** `unregistered`: the token is invalid. `retryable`: a later attempt may work. `rejected`: none will. */
   status: 'unregistered' | 'retryable' | 'rejected';
   /** For the log. It never holds a token. */
   errorCode: string;

@@ -6,7 +6,12 @@ import { changeContentStatus } from '../../core/content/status';
 import { runTransaction } from '../../core/database/transaction';
 import type { Job } from '../../core/jobs';
 import type { Services } from '../../core/services';
-import { REACTION_COLUMNS, toReactionState, type ReactionRow } from '../experiences/reactions';
+import {
+  notifyReactionsChanged,
+  REACTION_COLUMNS,
+  toReactionState,
+  type ReactionRow,
+} from '../experiences/reactions';
 import { deleteOwnSpot } from '../spots/deletion';
 
 // Bounds how many counters of other members' posts one statement locks.
@@ -45,12 +50,8 @@ async function eraseReactions(services: Services, userId: string): Promise<void>
         (SELECT status FROM content WHERE content.id = experiences.id)
     `.execute(services.db);
     for (const row of rows.filter(({ status }) => status === 'visible')) {
-      const { reactionCounts, reactionVersion } = toReactionState({ ...row, my_reactions: [] });
-      services.publishNotification({
-        audience: { watchersOf: row.id },
-        actorId: userId,
-        event: { type: 'reactionsChanged', id: row.id, reactionCounts, reactionVersion },
-      });
+      const state = toReactionState({ ...row, my_reactions: [] });
+      notifyReactionsChanged(services, { experienceId: row.id, actorId: userId }, state);
     }
   }
 }

@@ -15,7 +15,7 @@ export function registerAccountRoutes(context: RouteContext): void {
     await runTransaction(context, (transaction) =>
       closeAccount(transaction, config.jwtSecret, { userId: viewer.id, posts }),
     );
-    // The account is gone, so the member cannot retry. `resumeErasuresJob` does.
+    // The account is deleted, so the member cannot retry. `resumeErasuresJob` does.
     await eraseActivity(context, viewer.id).catch((error: unknown) =>
       log.error({ err: error }, 'Erasure after an account deletion failed'),
     );

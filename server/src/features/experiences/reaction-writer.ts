@@ -6,7 +6,12 @@ import { defineCompiledQuery } from '../../core/database/compiled-query';
 import { createNotFoundError } from '../../core/http/errors';
 import { notifyInboxChanged } from '../../core/inbox';
 import type { Services } from '../../core/services';
-import { REACTION_COLUMNS, toReactionState, type ReactionRow } from './reactions';
+import {
+  notifyReactionsChanged,
+  REACTION_COLUMNS,
+  toReactionState,
+  type ReactionRow,
+} from './reactions';
 
 interface ReactionWrite {
   viewerId: string;
@@ -67,19 +72,12 @@ export function createReactionWriter(
     if (!row) throw createNotFoundError();
     const state = toReactionState(row);
     if (row.has_inbox_changed) notifyInboxChanged(services, row.author_id);
-    if (row.has_changed) {
-      const { reactionCounts, reactionVersion } = state;
-      services.publishNotification({
-        audience: { watchersOf: write.experienceId },
-        actorId: write.viewerId,
-        event: {
-          type: 'reactionsChanged',
-          id: write.experienceId,
-          reactionCounts,
-          reactionVersion,
-        },
-      });
-    }
+    if (row.has_changed)
+      notifyReactionsChanged(
+        services,
+        { experienceId: write.experienceId, actorId: write.viewerId },
+        state,
+      );
     return state;
   };
 }

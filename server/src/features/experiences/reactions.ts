@@ -1,6 +1,7 @@
 import type { ReactionKind, ReactionState } from '@atobanashi/contract/features/experiences';
 import { sql, type AliasedRawBuilder } from 'kysely';
 import type { Operand } from '../../core/database/compiled-query';
+import type { Services } from '../../core/services';
 
 export const REACTION_COLUMNS = [
   'like_count',
@@ -35,4 +36,16 @@ export function toReactionState(row: ReactionRow): ReactionState {
     myReactions: row.my_reactions,
     reactionVersion: row.reaction_version,
   };
+}
+
+export function notifyReactionsChanged(
+  services: Services,
+  { experienceId, actorId }: { experienceId: string; actorId: string },
+  { reactionCounts, reactionVersion }: ReactionState,
+): void {
+  services.publishNotification({
+    audience: { watchersOf: experienceId },
+    actorId,
+    event: { type: 'reactionsChanged', id: experienceId, reactionCounts, reactionVersion },
+  });
 }

@@ -77,7 +77,7 @@ export function fetchInboxPage(
       'inbox_entries.kind',
       'inbox_entries.post_id',
       'inbox_entries.reason',
-      // The reaction is the earlier one only if the reaction that dated the entry is gone.
+      // `latest_reaction` is earlier only if the reaction that set `created_at` was removed.
       sql<Date>`least(inbox_entries.created_at, latest_reaction.created_at)`.as('created_at'),
       sql<string>`coalesce(content.title, content.excerpt, '')`.as('excerpt'),
       isUnreadBy(viewerId).as('is_unread'),

@@ -6,8 +6,8 @@ import type {
 } from '@atobanashi/contract/features/moderation';
 import type { TargetKey } from '@atobanashi/contract/features/reports';
 import type { SelectQueryBuilder } from 'kysely';
-import { CONTENT_COLUMNS, toContent, type ContentRow } from '../../core/content/rows';
-import type { ContentSchema } from '../../core/content/visibility';
+import { toContent, type ContentRow } from '../../core/content/rows';
+import { selectAllContent, type ContentSchema } from '../../core/content/visibility';
 import type { Database } from '../../core/database/database';
 import type { DB, UserStatus } from '../../core/database/schema.generated';
 import { createNotFoundError } from '../../core/http/errors';
@@ -30,14 +30,10 @@ interface ContentTargetRow extends ContentRow, UserTargetRow {
 
 type TargetSummary = Omit<ModerationTarget, 'isAutoHidden'>;
 
-/** Unlike a member's read, this ignores status and blocks. */
 function selectContentTargets(
   db: Database,
 ): SelectQueryBuilder<ContentSchema, 'content' | 'users', ContentTargetRow> {
-  return db
-    .selectFrom('content')
-    .leftJoin('users', 'users.id', 'content.author_id')
-    .select(CONTENT_COLUMNS)
+  return selectAllContent(db)
     .select(['content.kind', 'content.parent_id', 'users.status as user_status'])
     .select(CONTENT_TEXT.as('text'));
 }

@@ -5,7 +5,8 @@ import {
 } from '@atobanashi/contract/features/spots';
 import { notifyContentChanged } from '../../core/content/events';
 import { selectContentForUpdate } from '../../core/content/ownership';
-import { CONTENT_COLUMNS, toTextColumns } from '../../core/content/rows';
+import { toTextColumns } from '../../core/content/rows';
+import { selectAllContent } from '../../core/content/visibility';
 import type { Database } from '../../core/database/database';
 import { fetchPage } from '../../core/database/paging';
 import { runTransaction, type Transaction } from '../../core/database/transaction';
@@ -20,11 +21,7 @@ const DETAIL_FIELDS = ['name', 'category', 'lat', 'lng', 'address'] as const;
 
 /** Ignores blocks and status. A deleted spot has no row in `spots`, so the join omits it. */
 function selectAllSpots(db: Database, moderatorId: string): SpotQuery {
-  const allContent = db
-    .selectFrom('content')
-    .leftJoin('users', 'users.id', 'content.author_id')
-    .select(CONTENT_COLUMNS);
-  return joinSpots(allContent, moderatorId);
+  return joinSpots(selectAllContent(db), moderatorId);
 }
 
 async function getAnySpot(db: Database, moderatorId: string, id: string): Promise<Spot> {

@@ -62,3 +62,12 @@ export function describeUpdate<Item extends { id: string }>(
   const isMoveOnly = changedFields.every((name) => name === 'order');
   return { action: isMoveOnly ? 'reorder' : 'edit', targetId: item.id };
 }
+
+export async function deleteRow(
+  db: Database,
+  table: 'talk_genres' | 'talk_topics',
+  id: string,
+): Promise<EditResult> {
+  const row = await db.deleteFrom(table).where('id', '=', id).returning('id').executeTakeFirst();
+  return row && { action: 'delete', targetId: row.id };
+}

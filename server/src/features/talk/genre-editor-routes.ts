@@ -2,7 +2,7 @@ import { ApiError } from '@atobanashi/contract/core/errors';
 import { MAX_GENRE_COUNT, talkEndpoints as endpoints } from '@atobanashi/contract/features/talk';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
-import { describeUpdate, editLibrary } from './edit-library';
+import { deleteRow, describeUpdate, editLibrary } from './edit-library';
 import { moveRow } from './queries';
 
 const table = 'talk_genres';
@@ -45,13 +45,8 @@ export function registerGenreEditorRoutes(context: RouteContext): void {
   );
 
   addRoute(endpoints.deleteTalkGenre, ({ input, viewer }) =>
-    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db) => {
-      const row = await db
-        .deleteFrom(table)
-        .where('id', '=', input.id)
-        .returning('id')
-        .executeTakeFirst();
-      return row && { action: 'delete', targetId: row.id };
-    }),
+    editLibrary(context, { moderatorId: viewer.id, targetType }, (db) =>
+      deleteRow(db, table, input.id),
+    ),
   );
 }

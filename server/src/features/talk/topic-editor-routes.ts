@@ -6,7 +6,7 @@ import {
 } from '@atobanashi/contract/features/talk';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
-import { describeUpdate, editLibrary } from './edit-library';
+import { deleteRow, describeUpdate, editLibrary } from './edit-library';
 import { moveRow } from './queries';
 
 const table = 'talk_topics';
@@ -51,13 +51,8 @@ export function registerTopicEditorRoutes(context: RouteContext): void {
   );
 
   addRoute(endpoints.deleteTalkTopic, ({ input, viewer }) =>
-    editLibrary(context, { moderatorId: viewer.id, targetType }, async (db) => {
-      const row = await db
-        .deleteFrom(table)
-        .where('id', '=', input.id)
-        .returning('id')
-        .executeTakeFirst();
-      return row && { action: 'delete', targetId: row.id };
-    }),
+    editLibrary(context, { moderatorId: viewer.id, targetType }, (db) =>
+      deleteRow(db, table, input.id),
+    ),
   );
 }

@@ -23,7 +23,7 @@ import { useSpotLike } from './use-spot-like';
 export const SpotActions = observer(function SpotActions({ spot }: { spot: Spot }): ReactNode {
   const { t } = useLingui();
   const { platform } = useApp();
-  const { canWrite, user } = useAccount();
+  const { canWrite, isModerator } = useAccount();
   const navigation = useRootNavigation();
   const { openSheet, closeSheet } = useSheet();
   const like = useSpotLike(spot);
@@ -42,8 +42,7 @@ export const SpotActions = observer(function SpotActions({ spot }: { spot: Spot 
       onPress: () => openSheet(<TellFriendSheet spot={spot} />),
     },
   ];
-  if (user.role === 'moderator')
-    actions.push({ icon: Pencil, label: t`Edit spot`, onPress: openEditor });
+  if (isModerator) actions.push({ icon: Pencil, label: t`Edit spot`, onPress: openEditor });
 
   return (
     <Column gap="sm">
