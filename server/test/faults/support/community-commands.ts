@@ -93,7 +93,7 @@ const editPost = defineCommand(
     const endpoint = post.kind === 'experience' ? api.updateExperience : api.updateQuestion;
     const refusal = rules.getWriteRefusal(member) ?? rules.getOwnershipRefusal(post, member);
     if (await assertOutcome(member.client.callApi(endpoint, { id: post.id, body }), refusal))
-      Object.assign(post, { body, isEdited: true });
+      Object.assign(post, { body, isEdited: post.isEdited || body !== post.body });
   },
 );
 
