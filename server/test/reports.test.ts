@@ -284,6 +284,14 @@ describe('an automatic flag', () => {
     ]);
   });
 
+  test('is raised by an edit of a hidden post', async () => {
+    await addReports(server, post, 3, { reason: 'other' });
+
+    await author.callApi(api.updateExperience, { id: post.id, body: ABUSIVE_TEXT });
+
+    expect(await getQueue(moderator)).toMatchObject([{ flaggedReasons: ['slander'] }]);
+  });
+
   test('is not raised by a story of being solicited', async () => {
     await postExperience(author, { body: 'カフェで会ったらマルチに勧誘された。' });
 

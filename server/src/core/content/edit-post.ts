@@ -45,8 +45,7 @@ export async function writePostEdit(
     .returning(['id', 'version', 'author_id'])
     .executeTakeFirstOrThrow();
   await writeSearchDocument(transaction, { ...post, ...text });
-  if (post.status !== 'visible') return;
-  notifyContentChanged(transaction, 'contentChanged', edited);
+  if (post.status === 'visible') notifyContentChanged(transaction, 'contentChanged', edited);
   // Unchanged text must not raise a flag that a moderator has already dismissed.
   if (text.title !== post.title || text.body !== post.body)
     await flagContent(transaction, { ...post, ...text });
