@@ -18,6 +18,7 @@ import { importNewsJob } from './features/news/jobs';
 import { registerNewsRoutes } from './features/news/routes';
 import { registerPageRoutes } from './features/pages/routes';
 import { registerProfileRoutes } from './features/profiles/routes';
+import { purgeQuestionStateChangesJob } from './features/questions/jobs';
 import { registerQuestionRoutes } from './features/questions/routes';
 import { registerReplyRoutes } from './features/replies/routes';
 import { registerSearchRoutes } from './features/search/routes';
@@ -56,6 +57,7 @@ export const featureJobs: Job[] = [
   refreshAppTotalsJob,
   importNewsJob,
   purgeExpiredRowsJob,
+  purgeQuestionStateChangesJob,
   purgeRetainedSuspensionsJob,
   resumeErasuresJob,
 ];

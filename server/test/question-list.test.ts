@@ -4,7 +4,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { PROPERTY_OPTIONS } from '../../contract/test/property-options';
 import { HOUR_MS } from '../src/core/clock';
+import { purgeQuestionStateChangesJob } from '../src/features/questions/jobs';
+import { MAX_TRACKED_CHANGES } from '../src/features/questions/paging';
 import { createMember, getIds, postQuestion, postReply } from './support/fixtures';
+import { queryDatabase } from './support/test-database';
 import { startTestServer } from './support/test-server';
 
 const server = await startTestServer();
@@ -85,4 +88,22 @@ test('sort=unanswered keeps its order while answers are added and deleted betwee
     }),
     { ...PROPERTY_OPTIONS, numRuns: 6 },
   );
+});
+
+test('the purge keeps only the state changes that a cursor can read', async () => {
+  const { id } = await postQuestion(await createMember(server));
+  const insertedRows = await queryDatabase(
+    server.databaseUrl,
+    'INSERT INTO question_state_changes (question_id) SELECT $1 FROM generate_series(1, $2) RETURNING id',
+    [id, MAX_TRACKED_CHANGES + 2],
+  );
+
+  await purgeQuestionStateChangesJob.run(server.services, undefined);
+
+  const remainingRows = await server.db
+    .selectFrom('question_state_changes')
+    .select('id')
+    .orderBy('id')
+    .execute();
+  expect(remainingRows).toEqual(insertedRows.slice(2));
 });

@@ -9,7 +9,7 @@ import { toQuestion, type QuestionQuery, type QuestionRow } from './queries';
 
 const UNANSWERED_CURSOR_PATTERN = /^(\d{1,18})-([01])-(\d{1,18})$/;
 // Bounds the cost of a very old cursor, which sorts by the state this many changes ago instead.
-const MAX_TRACKED_CHANGES = 5000;
+export const MAX_TRACKED_CHANGES = 5000;
 
 interface UnansweredCursor {
   /** The latest row of `question_state_changes` when the first page was read. */

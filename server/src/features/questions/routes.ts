@@ -81,7 +81,7 @@ export function registerQuestionRoutes(context: RouteContext): void {
   addRoute(endpoints.setHelpfulAnswer, async ({ input: { id, replyId }, viewer }) => {
     await throttles.edits.consumePoint(viewer.id);
     return runTransaction(context, async (transaction) => {
-      // Removing an answer locks its question too, so it cannot slip between the check and the mark.
+      // Removing an answer locks its question too, so it cannot commit between the check and the mark.
       await lockOwnContent(transaction, { id, kind: 'question', viewerId: viewer.id });
       if (replyId !== null) {
         const answer = await selectReplies(transaction.db, viewer.id)
