@@ -70,9 +70,11 @@ export const TabNavigator = observer(function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.textMuted,
         // Already the default on iOS. Five scaled labels do not fit the bar.
         tabBarAllowFontScaling: false,
-        tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary },
+        tabBarBadgeStyle: [
+          styles.badge,
+          { backgroundColor: colors.primary, color: colors.onPrimary },
+        ],
         tabBarLabelPosition: 'below-icon',
-        tabBarBadgeStyle: styles.badge,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
