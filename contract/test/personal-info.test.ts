@@ -169,3 +169,9 @@ test.each([
     PROPERTY_OPTIONS,
   );
 });
+
+test('finds a phone number that a right-to-left override displays in reverse', () => {
+  expect(findPersonalInfo('番号は\u202E8765-4321-090')).toEqual([
+    { kind: 'phone', text: '8765-4321-090' },
+  ]);
+});

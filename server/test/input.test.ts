@@ -152,3 +152,12 @@ test('answers any JSON value in any field without a server error', async () => {
     { seed: 1, numRuns: 150 },
   );
 });
+
+test('throttles a member who sends megabytes of JSON in a minute, even if all of it is invalid', async () => {
+  const body = JSON.stringify({ ...EXPERIENCE_INPUT, body: 'a'.repeat(200_000) });
+  const statuses = [];
+
+  for (let index = 0; index < 11; index += 1) statuses.push((await postRawBody(body)).status);
+
+  expect(statuses).toEqual([...Array(10).fill(400), 429]);
+});

@@ -338,3 +338,11 @@ test.each([
 ])('the contact address for %o is %s', (settings, expected) => {
   expect(readDevelopmentConfig(settings).contactEmail).toBe(expected);
 });
+
+test('queues an experience whose app name is abusive', async () => {
+  const { id } = await postExperience(await createMember(server), { appName: 'お前なんか死ね' });
+
+  const queuedTargets = await server.db.selectFrom('review_queue').select('target_id').execute();
+
+  expect(queuedTargets).toEqual([{ target_id: id }]);
+});

@@ -24,6 +24,8 @@ interface Detection extends Span {
   kind: PersonalInfoMatch['kind'];
 }
 
+const RIGHT_TO_LEFT_OVERRIDE = '\u202E';
+
 // In order of precedence: an e-mail address also contains a domain and an @name.
 const DETECTORS: Detector[] = [
   { kind: 'email', findSpans: findEmailAddresses },
@@ -47,12 +49,25 @@ function runDetectors(normalizedText: string): Detection[] {
   return detections.sort((first, second) => first.start - second.start);
 }
 
-/** Returns the contact details in `text`, in order of appearance. Runs in linear time. */
-export function findPersonalInfo(text: string): PersonalInfoMatch[] {
+function findMatches(text: string): PersonalInfoMatch[] {
   const detections = runDetectors(normalizeForScanning(text));
   if (detections.length === 0) return [];
   return mapToSourceSpans(text, detections).map(({ kind, start, end }) => ({
     kind,
     text: text.slice(start, end),
   }));
+}
+
+function reverseText(text: string): string {
+  return Array.from(text).reverse().join('');
+}
+
+/** Returns the contact details in `text`, in order of appearance. Runs in linear time. */
+export function findPersonalInfo(text: string): PersonalInfoMatch[] {
+  const matches = findMatches(text);
+  if (matches.length > 0 || !text.includes(RIGHT_TO_LEFT_OVERRIDE)) return matches;
+  // The override displays the text after it in reverse.
+  return findMatches(reverseText(text))
+    .map((match) => ({ ...match, text: reverseText(match.text) }))
+    .reverse();
 }

@@ -2,8 +2,8 @@ import { ApiError } from '@atobanashi/contract/core/errors';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 export interface Throttle {
-  /** Counts one use by `key`. Rejects with `slow_down` past the limit. */
-  consumePoint(key: string): Promise<void>;
+  /** Counts `weight` uses by `key`, one by default. Rejects with `slow_down` past the limit. */
+  consumePoint(key: string, weight?: number): Promise<void>;
 }
 
 /** Returns a rate limiter that counts in this process. For a limit across processes, see `Quota`. */
@@ -13,8 +13,8 @@ export function createThrottle(limit: { maxCount: number; windowMs: number }): T
     duration: limit.windowMs / 1000,
   });
   return {
-    async consumePoint(key) {
-      await limiter.consume(key).catch((refusal: RateLimiterRes) => {
+    async consumePoint(key, weight = 1) {
+      await limiter.consume(key, weight).catch((refusal: RateLimiterRes) => {
         const retryAfterSeconds = Math.max(1, Math.ceil(refusal.msBeforeNext / 1000));
         throw new ApiError('slow_down', 'Slow down', { retryAfterSeconds });
       });

@@ -8,6 +8,7 @@ import { deleteOwnContent } from '../../core/content/status';
 import { fetchPage } from '../../core/database/paging';
 import { runTransaction } from '../../core/database/transaction';
 import type { RouteContext } from '../../core/http/router';
+import { flagContent } from '../../core/moderation/flags';
 import { fetchFeedPage } from './feed';
 import { getExperience, selectExperiences, toExperience, toExperienceColumns } from './queries';
 import { createReactionWriter } from './reaction-writer';
@@ -57,6 +58,7 @@ export function registerExperienceRoutes(context: RouteContext): void {
         .insertInto('experiences')
         .values({ id, ...toExperienceColumns(input) })
         .execute();
+      await flagContent(transaction, { id, kind: 'experience', body: input.appName });
       const experience = await getExperience(transaction.db, viewer.id, id);
       transaction.publishNotification({
         audience: 'everyone',
@@ -84,6 +86,9 @@ export function registerExperienceRoutes(context: RouteContext): void {
         .set(toExperienceColumns(edited))
         .where('id', '=', id)
         .execute();
+      if (edited.appName !== current.appName) {
+        await flagContent(transaction, { id, kind: 'experience', body: edited.appName });
+      }
       return edited;
     });
   });
