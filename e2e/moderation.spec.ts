@@ -80,6 +80,17 @@ test('three taps clear 200 queued targets', async ({ app, server }) => {
   expect(await getQueue(moderator)).toEqual([]);
 });
 
+test('dismissing a target under review returns to the queue', async ({ app, server }) => {
+  await addReports(server, await postExperience(await createMember(server)), 1);
+  await app.openAs(await createModerator(server), '/app/moderation');
+  await app.getMessage('See the context and reports').click();
+  await app.getControl('button', 'Member…').waitFor();
+
+  await app.pressButton('Dismiss');
+
+  await expect(app.getMessage(EMPTY_QUEUE_MESSAGE)).toBeVisible();
+});
+
 test('suspending from a queue row also hides the content', async ({ app, server }) => {
   const author = await createMember(server);
   const post = await postExperience(author);

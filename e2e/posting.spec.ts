@@ -25,6 +25,14 @@ test.describe('the form', () => {
     await app.pressButton('Share an experience');
   });
 
+  test('shows the rules reminder without scrolling', async ({ app }) => {
+    await expect(
+      app.getMessage(
+        'Leave out names, workplaces and contact details. The rules also forbid slander, soliciting and sexual content.',
+      ),
+    ).toBeInViewport();
+  });
+
   test('acceptance check 2: a 5-character body is refused inline', async ({ app }) => {
     await fillExperienceForm(app, '楽しかった');
     await app.pressButton('Post');

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../core/context';
 import { getQueryKey } from '../../core/data/query-client';
 import { usePagedQuery } from '../../core/data/use-paged-query';
-import type { ScreenProps } from '../../core/navigation';
+import { useRootNavigation, type ScreenProps } from '../../core/navigation';
 import { PostPlaceholder } from '../../ui/content/PostPlaceholder';
 import { EmptyState } from '../../ui/EmptyState';
 import { SaveError } from '../../ui/form/SaveError';
@@ -55,18 +55,24 @@ export function ReviewScreen({ route: { params: key } }: ScreenProps<'Review'>):
 function ReviewActions({ target }: { target: TargetDetail }): ReactNode {
   const { t } = useLingui();
   const { openSheet } = useSheet();
+  const navigation = useRootNavigation();
   const { mutate, isPending, error } = useDecision([target]);
   const { content, user, isQueued } = target;
+
+  // The other actions stay on this screen, because a suspension or an undo may follow them.
+  function dismissReports(): void {
+    mutate(
+      { action: 'dismiss' },
+      { onSuccess: () => navigation.isFocused() && navigation.goBack() },
+    );
+  }
+
   return (
     <>
       <SaveError error={error} />
       <ActionButtons>
         {isQueued && (
-          <ActionButton
-            label={t`Dismiss`}
-            isDisabled={isPending}
-            onPress={() => mutate({ action: 'dismiss' })}
-          />
+          <ActionButton label={t`Dismiss`} isDisabled={isPending} onPress={dismissReports} />
         )}
         {content && (isQueued || content.status === 'visible') && (
           <ActionButton

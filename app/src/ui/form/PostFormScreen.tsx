@@ -87,11 +87,12 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
       }
     >
       <FormBody control={draftForm.form.control}>
-        {children}
+        {/* First, because a member can submit without scrolling past the optional fields. */}
         <Notice
           icon={ShieldCheck}
           message={t`Leave out names, workplaces and contact details. The rules also forbid slander, soliciting and sexual content.`}
         />
+        {children}
         <Text variant="caption" color="textMuted" isCentered>
           {t`Your draft is kept on this device until you send it.`}
         </Text>
