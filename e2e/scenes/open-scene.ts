@@ -1,6 +1,9 @@
+import { expect } from '@playwright/test';
 import type { AppDriver } from '../support/app-driver';
 import type { SceneData } from './scene-data';
 import type { Scene } from './scenes';
+
+const BACKGROUND_COLORS = { light: 'rgb(251, 247, 241)', dark: 'rgb(22, 19, 18)' };
 
 /** Opens `scene` in a new browser context, and resolves once it has loaded. */
 export async function openScene(app: AppDriver, scene: Scene, data: SceneData) {
@@ -37,8 +40,19 @@ export async function openScene(app: AppDriver, scene: Scene, data: SceneData) {
 
 /** Switches the theme without a reload, and resolves once the app has rendered it. */
 export async function setTheme({ page }: AppDriver, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  // Media query listeners run in the first frame, and React renders before the second.
-  await page.evaluate('new Promise(requestAnimationFrame)');
-  await page.evaluate('new Promise(requestAnimationFrame)');
+  // Chromium drops the change event if a render reads the media query before the next frame,
+  // so a failed attempt switches back for another.
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme });
+    try {
+      await expect(page.locator('main').last().locator('..')).toHaveCSS(
+        'background-color',
+        BACKGROUND_COLORS[colorScheme],
+        { timeout: 3000 },
+      );
+    } catch (error) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      throw error;
+    }
+  }).toPass({ timeout: 30_000 });
 }

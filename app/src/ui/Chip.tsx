@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { Icon } from './Icon';
 import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useIsTextLarge } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -79,7 +79,7 @@ export function ChipGroup<Value>({
   isGrid,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
-  const columnWidth = useWindowDimensions().fontScale > 1.15 ? '50%' : '25%';
+  const columnWidth = useIsTextLarge() ? '50%' : '25%';
 
   function getCellWidth(option: ChipOption<Value>): DimensionValue {
     return option.value ? columnWidth : '100%';

@@ -43,4 +43,6 @@ export function MenuRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: SPACE.md, minHeight: 54 } });
+const styles = StyleSheet.create({
+  row: { gap: SPACE.md, minHeight: 54, paddingVertical: SPACE.sm },
+});

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
-import { layoutStyles, Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
@@ -21,25 +21,28 @@ export function Notice({ icon, message, isError, isBanner, action }: NoticeProps
   return (
     <Row
       role={isError || isBanner ? 'alert' : undefined}
-      gap="sm"
+      isWrapping
       style={[styles.notice, isError && styles.error, isBanner && styles.banner]}
     >
       <Icon icon={icon} size={18} color={color} />
-      <Text variant="caption" color={color} style={[layoutStyles.flexible, styles.message]}>
+      <Text variant="caption" color={color} style={styles.message}>
         {message}
       </Text>
-      {action}
+      {action ? <Column style={styles.action}>{action}</Column> : null}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   notice: {
+    columnGap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
   error: { backgroundColor: colors.accentMuted },
   banner: { paddingHorizontal: SPACE.page, borderRadius: 0 },
-  message: { paddingVertical: 10 },
+  // An action that leaves the message less than this basis wraps beneath it.
+  message: { flexBasis: 104, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  action: { marginLeft: 'auto', maxWidth: '100%' },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { ChipOption } from './Chip';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useIsTextLarge } from './theme';
 import { SPACE } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -12,20 +12,21 @@ interface SegmentTabsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** Switches between the lists of one screen. */
+/** Switches between the lists of one screen. Labels wrap to fit, or scroll if the text is large. */
 export function SegmentTabs<Value>({
   options,
   value,
   onChange,
 }: SegmentTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <ScrollView
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={[styles.tabs, !isTextLarge && styles.fitted]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -50,9 +51,11 @@ export function SegmentTabs<Value>({
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
   tabs: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  fitted: { width: '100%' },
   tab: {
     flexGrow: 1,
-    paddingHorizontal: SPACE.sm,
+    flexShrink: 1,
+    paddingHorizontal: SPACE.xs,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

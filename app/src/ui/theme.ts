@@ -1,4 +1,10 @@
-import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  type TextStyle,
+} from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens';
 
 const MINCHO_FAMILY = Platform.select({
@@ -24,6 +30,11 @@ export const TYPOGRAPHY = {
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** True if the system's text size is too large for four labels side by side. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > 1.15;
 }
 
 /** Builds a style sheet for each theme, and returns a hook that picks the current one. */

@@ -15,13 +15,13 @@ export function HelpLineList({ helpLines }: { helpLines: HelpLine[] }): ReactNod
   const { t } = useLingui();
   return (
     <>
+      {helpLines.map((helpLine) => (
+        <HelpLineEntry key={helpLine.phoneNumber} helpLine={helpLine} />
+      ))}
       <Notice
         icon={Info}
         message={t`An iPhone may not call a number with # from here. Copy it and paste it into the phone app.`}
       />
-      {helpLines.map((helpLine) => (
-        <HelpLineEntry key={helpLine.phoneNumber} helpLine={helpLine} />
-      ))}
     </>
   );
 }

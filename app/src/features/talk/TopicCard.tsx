@@ -48,7 +48,14 @@ export const TopicCard = observer(function TopicCard({
     <CardSurface isFramed role="article">
       <GenreHeader icon={icon} />
       <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.body}>
-        <Text role="heading" aria-level={2} variant="title" isCentered style={styles.topic}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          isCentered
+          maxFontSizeMultiplier={1.4}
+          style={styles.topic}
+        >
           {getTopicText(topic, i18n.locale)}
         </Text>
       </ScrollView>
@@ -89,11 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.lg,
   },
-  topic: {
-    fontSize: 23,
-    lineHeight: 38,
-    ...Platform.select({ web: { wordBreak: 'auto-phrase', textWrap: 'balance' } }),
-  },
+  topic: { fontSize: 23, lineHeight: 38 },
   footer: {
     marginHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,
