@@ -49,6 +49,17 @@
       #root {
         display: flex;
       }
+      /* The map's credit follows the theme, and its links differ by more than colour. */
+      #root .maplibregl-ctrl-attrib {
+        background: Canvas;
+        color: CanvasText;
+        font-size: 10px;
+        line-height: 16px;
+      }
+      #root .maplibregl-ctrl-attrib a {
+        color: inherit;
+        text-decoration: underline;
+      }
     </style>
   </head>
   <body>

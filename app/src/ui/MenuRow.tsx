@@ -30,11 +30,14 @@ export function MenuRow({
   return (
     <Touchable onPress={onPress} style={[layoutStyles.row, styles.row]}>
       <Icon icon={icon} color={color} />
-      <Text color={color} style={layoutStyles.flexible}>
+      <Text
+        color={color}
+        style={value === undefined ? layoutStyles.flexible : layoutStyles.shrinkable}
+      >
         {label}
       </Text>
       {value !== undefined && (
-        <Text variant="caption" color="textMuted" style={layoutStyles.shrinkable}>
+        <Text variant="caption" color="textMuted" style={styles.value}>
           {value}
         </Text>
       )}
@@ -45,4 +48,5 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.md, minHeight: 54, paddingVertical: SPACE.sm },
+  value: { flex: 1, minWidth: 64, textAlign: 'right' },
 });

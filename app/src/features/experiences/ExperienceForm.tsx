@@ -5,7 +5,7 @@ import {
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ChipField } from '../../ui/form/ChipField';
 import { Field } from '../../ui/form/Field';
 import { PostFormScreen } from '../../ui/form/PostFormScreen';
@@ -16,9 +16,12 @@ import { OutcomeField, TroubleField } from './FollowUpFields';
 import { getAgeBandOptions, getGenderOptions } from './labels';
 import { StarInput } from './Stars';
 
+const MIN_AGE_GRID_WIDTH = 360;
+
 export function ExperienceForm(props: PostFormProps<ExperienceInput>): ReactNode {
   const { t, i18n } = useLingui();
   const { control } = props.draftForm.form;
+  const { width: windowWidth } = useWindowDimensions();
   const labels = {
     appName: t`App you met on`,
     partnerGender: t`Partner's gender`,
@@ -40,7 +43,7 @@ export function ExperienceForm(props: PostFormProps<ExperienceInput>): ReactNode
         name="partnerAgeBand"
         label={labels.partnerAgeBand}
         options={getAgeBandOptions(i18n)}
-        isGrid
+        isGrid={windowWidth >= MIN_AGE_GRID_WIDTH}
       />
       <Controller
         control={control}

@@ -34,7 +34,7 @@ const FILTERS: FilterDefinitions = {
     getOptions: () => SATISFACTION_LEVELS.map((value) => ({ value, label: `★${value}` })).reverse(),
   },
   partnerGender: { label: msg`Partner's gender`, getOptions: getGenderOptions },
-  partnerAgeBand: { label: msg`Partner's age`, isGrid: true, getOptions: getAgeBandOptions },
+  partnerAgeBand: { label: msg`Partner's age`, getOptions: getAgeBandOptions },
   outcome: {
     label: msg`What came next`,
     getOptions: (i18n) => [

@@ -24,7 +24,7 @@ function createMap(container: HTMLElement, { label, styleUrl, camera }: MapViewP
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  return map.addControl(new AttributionControl(), 'bottom-left');
+  return map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
 }
 
 export function WebGlMap(props: MapViewProps): ReactNode {

@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Chip } from '../Chip';
 import { ChoiceSheet, type ChoiceProps } from '../sheet/ChoiceSheet';
 import { useSheet } from '../sheet/SheetProvider';
 import { createThemedStyles } from '../theme';
-import { SPACE } from '../tokens';
+import { COLUMN_WIDTH, SPACE } from '../tokens';
 
 /** A row of chips above a list, which scrolls sideways. */
 export function FilterBar({
@@ -17,13 +17,15 @@ export function FilterBar({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  // A mouse cannot swipe, so a wide window wraps the chips instead.
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
   return (
     <ScrollView
       ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, isWide && styles.wrapping]}
     >
       {children}
     </ScrollView>
@@ -49,5 +51,6 @@ export function FilterChip<Value>(choice: ChoiceProps<Value | undefined>): React
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.page, paddingVertical: SPACE.xs },
+  wrapping: { flexWrap: 'wrap', width: '100%' },
+  chips: { columnGap: SPACE.sm, paddingHorizontal: SPACE.page, paddingVertical: SPACE.xs },
 }));
