@@ -1,7 +1,9 @@
 import '../../../src/platform/phone/intl-polyfills';
 import { randomUUID } from 'node:crypto';
+import type { User } from '@atobanashi/contract/features/profiles';
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
-import type { MemberClient, ReachableServer } from '../../../../server/dev/api-client';
+import { clearTimers } from 'mobx-react-lite';
+import type { ReachableServer } from '../../../../server/dev/api-client';
 import { deleteMemberData } from '../../../../server/test/support/test-database';
 import { StoredValue } from '../../../src/core/stored-value';
 import { phonePlatform } from '../../../src/platform/phone/phone-platform';
@@ -16,11 +18,29 @@ export const server: ReachableServer & { databaseUrl: string } = Reflect.get(
 
 configure({ asyncUtilTimeout: 30_000 });
 
+let shouldKeepData = false;
+
+/** For a file whose tests only read what its `beforeAll` has created. */
+export function keepDataBetweenTests() {
+  shouldKeepData = true;
+}
+
 beforeEach(async () => {
   // A real server answers at any moment, so updates outside `act` are expected.
   Reflect.set(globalThis, 'IS_REACT_ACT_ENVIRONMENT', false);
-  await deleteMemberData(server.databaseUrl);
+  if (!shouldKeepData) await deleteMemberData(server.databaseUrl);
 });
+
+// Each of these would be a LogBox message in a development build.
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+afterEach(() => {
+  const messages = consoleSpies.flatMap((spy) => spy.mock.calls.map((args) => args.join(' ')));
+  consoleSpies.forEach((spy) => spy.mockClear());
+  expect(messages).toEqual([]);
+});
+
+// MobX's 10-second sweep of uncommitted renders would keep the Jest worker alive.
+afterAll(() => clearTimers());
 
 function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>();
@@ -32,7 +52,10 @@ function createMemoryStore(): KeyValueStore {
 }
 
 /** Renders the whole app in English on the phone's platform, signed in as `member` if given. */
-export async function launchApp(member?: MemberClient, overrides: Partial<Platform> = {}) {
+export async function launchApp(
+  member?: { token: string; user: User | null },
+  overrides: Partial<Platform> = {},
+) {
   const platform: Platform = {
     ...phonePlatform,
     storage: createMemoryStore(),

@@ -12,6 +12,12 @@ for (const name of [
 ]) {
   Reflect.deleteProperty(Intl, name);
 }
+Reflect.deleteProperty(Array.prototype, 'toSorted');
+
+// React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+// The preset's mock would record each of the scheduler's calls.
+performance.now = () => Date.now();
 
 // The native halves of libraries whose JavaScript halves run unchanged.
 NativeModules.RNCAsyncStorage = {};
