@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
@@ -11,8 +11,13 @@ interface IconProps {
   fill?: ColorName;
 }
 
-/** A decorative icon. The control around it carries the label. */
-export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps): ReactNode {
+/** A decorative icon. The control around it carries the label. Memoized, because SVG renders slowly. */
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 22,
+  color = 'text',
+  fill,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -24,4 +29,4 @@ export function Icon({ icon: Glyph, size = 22, color = 'text', fill }: IconProps
       />
     </View>
   );
-}
+});
