@@ -50,6 +50,12 @@ export default defineConfig(
     },
   },
   {
+    files: ['app/src/**', 'contract/src/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
+  {
     files: ['*/src/**/*.{ts,tsx}', '*/dev/**/*.ts', '**/scripts/**/*.ts', 'bench/**/*.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
