@@ -62,6 +62,8 @@ export async function startSubscriber(
       await client.query(LISTEN_STATEMENT);
       probeTimer?.refresh();
     } catch (error) {
+      // Closing the connection rejects a probe that is in flight.
+      if (isClosed) return;
       log.warn({ err: error }, 'Live subscription probe failed');
       isDatabaseSilent = isReadTimeout(error);
       await client.end();
