@@ -65,6 +65,18 @@ test('a file whose sharing fails is deleted too', async () => {
   expect(sharedFiles[0]?.file.exists).toBe(false);
 });
 
+test('leaving a changed profile asks before it is discarded', async () => {
+  await launchApp(await createMember(server));
+  await openTab('My page');
+  await pressControl('button', 'Edit profile');
+  await pressControl('radio', 'INFP');
+
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Discard');
+
+  await waitFor(() => expect(screen.queryByText('INFP')).toBeNull());
+});
+
 test('deleting the account signs out and removes the token', async () => {
   const platform = await launchApp(await createMember(server));
 
