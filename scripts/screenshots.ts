@@ -37,7 +37,7 @@ const STRIPS = [
     file: 'overview-dark.webp',
     theme: 'dark',
     background: '#3F302B',
-    sceneNames: ['welcome', 'experience', 'experience-edit', 'talk', 'safety-result'],
+    sceneNames: ['welcome', 'experience', 'experience-edit', 'map', 'talk'],
   },
 ] as const;
 const STRIP_PIXEL_RATIO = 2;
@@ -145,15 +145,14 @@ async function writeStrip(
 ): Promise<void> {
   const width = PHONE.width * STRIP_PIXEL_RATIO;
   const height = PHONE.height * STRIP_PIXEL_RATIO;
-  const size = `width="${width}" height="${height}"`;
-  const mask = Buffer.from(`<svg ${size}><rect ${size} rx="52"/></svg>`);
   const layers = [];
   for (const [index, sceneName] of sceneNames.entries()) {
     const app = await createSceneApp(data, sceneName, 'ja');
     await setTheme(app, theme);
-    const input = await sharp(await captureImage(app.page))
-      .composite([{ input: mask, blend: 'dest-in' }])
-      .toBuffer();
+    await app.page.addStyleTag({
+      content: `html { background: ${background} } #root { clip-path: inset(0 round 26px) }`,
+    });
+    const input = await captureImage(app.page);
     layers.push({ input, left: STRIP_GAP + index * (width + STRIP_GAP), top: STRIP_GAP });
     await app.page.context().close();
   }

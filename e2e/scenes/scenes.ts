@@ -133,6 +133,14 @@ const MEMBER_SCENES: Scenes = {
   'my-page': { path: '/app/me' },
   'my-replies': { path: '/app/me', steps: [selectTab('My replies')] },
   'profile-edit': { path: '/app/me/edit' },
+  'discard-profile': {
+    path: '/app/me/edit',
+    steps: [
+      pressControl('Unset', 'radio'),
+      pressControl('Back'),
+      waitForMessage('Leave without saving?'),
+    ],
+  },
   settings: { path: '/app/settings' },
   language: { path: '/app/settings', steps: [pressFirst('button', /Language|言語/)] },
   export: { path: '/app/settings', steps: [pressControl('Export my data')] },
@@ -177,6 +185,10 @@ const MODERATOR_SCENES: Scenes = {
   editors: { path: '/app/moderation', steps: [selectTab('Editors')] },
   review: { path: REVIEW_PATH },
   'member-actions': { path: REVIEW_PATH, steps: [pressControl('Member…')] },
+  'reset-nickname': {
+    path: REVIEW_PATH,
+    steps: [pressControl('Member…'), pressControl('Reset the nickname')],
+  },
   'spot-list': { path: '/app/moderation/spots' },
   'spot-edit': { path: '/app/moderation/spots/:spot' },
   'news-list': { path: '/app/moderation/news' },

@@ -9,7 +9,6 @@ import { layoutStyles, Row } from '../Layout';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../tokens';
-import { Touchable } from '../Touchable';
 import { useSheet } from './SheetProvider';
 
 interface SheetProps {
@@ -43,10 +42,16 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         <KeyboardScrollView contentContainerStyle={styles.body}>{children}</KeyboardScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      {/* Last in order, so that focus starts inside the sheet. */}
-      <Touchable aria-hidden tabIndex={-1} onPress={closeSheet} style={StyleSheet.absoluteFill} />
+      <Scrim onPress={closeSheet} />
     </KeyboardAvoidingView>
   );
+}
+
+function Scrim({ onPress }: { onPress(): void }): ReactNode {
+  // In a browser every `Pressable` is focusable, so the modal's focus trap would stop on it.
+  if (Platform.OS === 'web')
+    return <div onClick={onPress} style={{ position: 'absolute', inset: 0 }} />;
+  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
