@@ -47,7 +47,11 @@ test.describe('blocking', () => {
     await app.getEntry(body).getByText(body).click();
     await app.getEntry('ブロック前の返信').waitFor();
 
+    // The block refetches the feed. A post that precedes that response is listed without a pill.
+    const feedRefetch = app.page.waitForResponse(`${server.url}/experiences`);
     await blocker.callApi(api.blockUser, { userId: blocked.user.id });
+    await app.getEntry('ブロック前の返信').waitFor({ state: 'hidden' });
+    await feedRefetch;
     await postExperience(blocked);
     await postReply(blocked, post.id, 'ブロック後の返信');
     await postExperience(other);
