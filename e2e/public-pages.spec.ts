@@ -1,4 +1,3 @@
-import { PAGE_NAMES } from '@atobanashi/contract/features/pages';
 import { findLatestCode } from '../server/dev/mailers';
 import { createEmail, createMember } from '../server/test/support/fixtures';
 import type { ReachableServer } from '../server/dev/api-client';
