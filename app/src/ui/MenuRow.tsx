@@ -37,7 +37,7 @@ export function MenuRow({
         {label}
       </Text>
       {value !== undefined && (
-        <Text variant="caption" color="textMuted" style={styles.value}>
+        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       )}

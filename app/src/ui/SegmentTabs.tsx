@@ -55,6 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 56,
     paddingHorizontal: SPACE.xs,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',

@@ -72,5 +72,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { paddingLeft: SPACE.page, paddingRight: SPACE.sm, paddingTop: SPACE.md },
   body: { gap: SPACE.lg, padding: SPACE.page, paddingTop: SPACE.sm },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.page, paddingBottom: SPACE.lg },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.page,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.lg,
+  },
 }));
