@@ -38,6 +38,7 @@ export function createPublisher(db: Database, log: Pick<FastifyBaseLogger, 'warn
   let unsentPayloads: string[] = [];
   let timer: NodeJS.Timeout | undefined;
   let lastFlush = Promise.resolve();
+  let nextBatchTime = 0;
 
   function scheduleRetry(payloads: string[], error: unknown): void {
     log.warn({ err: error }, 'Publishing live notifications failed');
@@ -59,6 +60,7 @@ export function createPublisher(db: Database, log: Pick<FastifyBaseLogger, 'warn
   function flushNotifications(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
+    nextBatchTime = performance.now() + BATCH_INTERVAL_MS;
     lastFlush = lastFlush.then(sendPendingValues);
     return lastFlush;
   }
@@ -67,7 +69,8 @@ export function createPublisher(db: Database, log: Pick<FastifyBaseLogger, 'warn
     flushNotifications,
     publishNotification(notification) {
       pendingValues.push(JSON.stringify(notification));
-      timer ??= setTimeout(flushNotifications, BATCH_INTERVAL_MS);
+      // After an idle interval, the first notification does not wait for others.
+      timer ??= setTimeout(flushNotifications, Math.max(0, nextBatchTime - performance.now()));
     },
   };
 }

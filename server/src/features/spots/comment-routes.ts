@@ -6,7 +6,6 @@ import { deleteOwnContent } from '../../core/content/status';
 import { selectVisibleContent, type ContentSchema } from '../../core/content/visibility';
 import type { Database } from '../../core/database/database';
 import { fetchPage } from '../../core/database/paging';
-import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
 import { getSpot } from './queries';
 
