@@ -34,7 +34,8 @@ async function listVisibleSpots(
 export function isInBox([west, south, east, north]: BoundingBox): RawBuilder<boolean> {
   if (west > east)
     return sql`(${isInBox([west, south, 180, north])} OR ${isInBox([-180, south, east, north])})`;
-  return sql`point(lng, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
+  // The subquery hides the values, for which PostgreSQL would plan the statement again on each call.
+  return sql`point(lng, lat) <@ (SELECT box(point(${west}, ${south}), point(${east}, ${north})))`;
 }
 
 export async function listSpotsInBox(
@@ -42,7 +43,9 @@ export async function listSpotsInBox(
   viewerId: string,
   { box, category }: { box: BoundingBox; category?: SpotCategory },
 ): Promise<{ items: Spot[]; truncated: boolean }> {
-  const isMatch = category ? sql`${isInBox(box)} AND category = ${category}` : isInBox(box);
+  const isMatch = category
+    ? sql`${isInBox(box)} AND category = (SELECT ${category}::spot_category)`
+    : isInBox(box);
   // The planner has no statistics for a box, so the query chooses its index. Few matches are read by
   // position and sorted. Many are found sooner in order of rank, which OFFSET 0 enforces.
   const sortedIds = sql<string[]>`(
