@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 const FULL_WIDTH_OFFSET = 0xfee0;
 
-export function convertToFullWidth(text: string) {
+function convertToFullWidth(text: string) {
   return text.replace(/[!-~]/g, (character) =>
     String.fromCharCode(character.charCodeAt(0) + FULL_WIDTH_OFFSET),
   );

@@ -19,7 +19,7 @@ const KATAKANA_PATTERN = /[ァ-ヶヽヾ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const EXCERPT_LENGTH = 140;
 
-export function removeInvisibleCharacters(text: string): string {
+function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '');
 }
 

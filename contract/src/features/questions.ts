@@ -9,7 +9,6 @@ export const QUESTION_CATEGORIES = ['approach', 'messaging', 'apps', 'safety', '
 export type QuestionCategory = (typeof QUESTION_CATEGORIES)[number];
 
 export const QUESTION_SORTS = ['newest', 'unanswered'] as const;
-export type QuestionSort = (typeof QUESTION_SORTS)[number];
 
 export const QUESTION_TITLE_LIMIT: TextLimit = { min: 5, max: 80 };
 export const QUESTION_BODY_LIMIT: TextLimit = { min: 0, max: 1000, isMultiline: true };

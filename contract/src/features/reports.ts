@@ -5,7 +5,6 @@ import { defineUnfilteredText, serialIdSchema, uuidSchema, type TextLimit } from
 import { reportReasonSchema } from '../core/report-reasons';
 
 export const TARGET_TYPES = [...CONTENT_KINDS, 'user'] as const;
-export type TargetType = (typeof TARGET_TYPES)[number];
 
 export const REPORT_NOTE_LIMIT: TextLimit = { min: 0, max: 300, isMultiline: true };
 

@@ -64,7 +64,7 @@ const likeFields = {
 const likeStateSchema = object(likeFields);
 export type SpotLikeState = InferType<typeof likeStateSchema>;
 
-export const spotSchema = contentSchema.shape({
+const spotSchema = contentSchema.shape({
   kind: string()
     .oneOf(['spot'] as const)
     .required(),
@@ -82,7 +82,7 @@ export const spotSchema = contentSchema.shape({
 });
 export type Spot = InferType<typeof spotSchema>;
 
-export const spotCommentSchema = contentSchema.shape({
+const spotCommentSchema = contentSchema.shape({
   kind: string()
     .oneOf(['spotComment'] as const)
     .required(),
