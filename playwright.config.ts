@@ -1,9 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/find-chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

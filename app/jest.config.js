@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = 'mobx|ofetch|destr|ufo|lucide-react-native|@maplibre|@formatjs';
 
 function createProject(platform) {
@@ -22,4 +24,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(4, availableParallelism()),
+  testTimeout: 180_000,
+};
