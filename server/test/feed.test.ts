@@ -133,3 +133,11 @@ describe('visibility', () => {
     expect(getIds(await getFeedPage())).toEqual([id]);
   });
 });
+
+test('returns an empty filtered page before the first post', async () => {
+  const reader = await createMember(server);
+
+  const page = await reader.callApi(api.listExperiences, { satisfaction: 5 });
+
+  expect(page).toEqual({ items: [], nextCursor: null });
+});
