@@ -135,8 +135,6 @@ describe('visibility', () => {
 });
 
 test('returns an empty filtered page before the first post', async () => {
-  const reader = await createMember(server);
-
   const page = await reader.callApi(api.listExperiences, { satisfaction: 5 });
 
   expect(page).toEqual({ items: [], nextCursor: null });
