@@ -18,7 +18,8 @@ test.use({ reducedMotion: 'reduce' });
 
 async function openSpotSheet(app: AppDriver, member: MemberClient) {
   await app.openAs(member, '/app/map');
-  await getSpotButton(app, SPOT_INPUT.name).tap();
+  // A click, because the map would take this and another tap within 500 ms for a double tap.
+  await getSpotButton(app, SPOT_INPUT.name).click();
   await expect(app.page.getByRole('dialog')).toBeVisible();
 }
 
