@@ -120,6 +120,17 @@ test('a filtered page stays full behind 50 posts of a blocked author', async () 
   expect(page.nextCursor).not.toBeNull();
 });
 
+test.each([300, 301])('lists %i old matches that lie behind many empty blocks', async (count) => {
+  const author = await createMember(server, { mbti: 'INFP' });
+  const expectedIds: string[] = [];
+  for (let index = 0; index < count; index++)
+    expectedIds.unshift(await insertExperience(server.db, author, { satisfaction: 1 }));
+  await setNextContentId(Number(expectedIds[0]) + 10 * BLOCK_SIZE);
+  await insertExperience(server.db, author, { satisfaction: 5 });
+
+  expect(await listAllIds(author, { satisfaction: 1, authorMbti: 'INFP' })).toEqual(expectedIds);
+});
+
 test('deleting a post erases its facets', async () => {
   const author = await createMember(server, { mbti: 'INFP' });
   const { id } = await postExperience(author, { appName: 'まちの縁結び' });
@@ -127,6 +138,7 @@ test('deleting a post erases its facets', async () => {
   await author.callApi(api.deleteExperience, { id });
 
   expect(await server.db.selectFrom('facet_bitmaps').select('facet').execute()).toEqual([]);
+  expect(await server.db.selectFrom('facet_combinations').select('id').execute()).toEqual([]);
 });
 
 test('a reaction writes neither a bitmap nor a recount entry', async () => {

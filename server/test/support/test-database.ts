@@ -24,6 +24,6 @@ export async function queryDatabase(databaseUrl: string, text: string, values?: 
 export async function deleteMemberData(databaseUrl: string) {
   await queryDatabase(
     databaseUrl,
-    'TRUNCATE accounts, avatars, users, sign_in_codes, quota_usages, retained_suspensions, facet_bitmaps, recount_queue, counted_experiences, app_totals CASCADE',
+    'TRUNCATE accounts, avatars, users, sign_in_codes, quota_usages, retained_suspensions, facet_bitmaps, facet_combinations, recount_queue, counted_experiences, app_totals CASCADE',
   );
 }

@@ -12,11 +12,17 @@ import { createTestDatabase, deleteMemberData } from './test-database';
 interface TestServerOptions {
   settings?: Record<string, string>;
   dependencies?: Partial<Dependencies>;
+  /** The database to clone. The default is migrated and has no members. */
+  templateName?: string;
 }
 
 /** Starts a server on a database of its own for one test file. Each test starts without members. */
-export async function startTestServer({ settings, dependencies }: TestServerOptions = {}) {
-  const databaseUrl = await createTestDatabase(inject('templateDatabaseName'));
+export async function startTestServer({
+  settings,
+  dependencies,
+  templateName = inject('templateDatabaseName'),
+}: TestServerOptions = {}) {
+  const databaseUrl = await createTestDatabase(templateName);
   const config = readDevelopmentConfig({
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '4',
