@@ -2,6 +2,7 @@ import { allEndpoints } from '@atobanashi/contract/endpoints';
 import swagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { createSharedThrottles } from './core/content/throttles';
+import { CircuitBreaker } from './core/database/circuit-breaker';
 import { registerBodyParsers } from './core/http/body-parsers';
 import { createNotFoundError, sendError } from './core/http/errors';
 import { registerLoadShedding } from './core/http/load-shedding';
@@ -56,15 +57,16 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
   app.addHook('onClose', flushNotifications);
   const services: Services = { ...dependencies, log: app.log, publishNotification };
   const sessions = createSessions(dependencies);
+  const circuitBreaker = new CircuitBreaker();
   const context: RouteContext = {
     ...services,
     sessions,
     throttles: createSharedThrottles(),
-    addRoute: createRouter(app, sessions, allEndpoints),
+    addRoute: createRouter(app, sessions, circuitBreaker, allEndpoints),
   };
 
-  const subscriber = await registerLiveRoute(app, context);
-  await registerLoadShedding(app, subscriber.isDatabaseSilent);
+  await registerLiveRoute(app, context, circuitBreaker);
+  await registerLoadShedding(app);
   registerFeatureRoutes(context);
   await registerWebBuild(app);
   return { app, services };

@@ -70,6 +70,7 @@ const settingsSchema = object({
   DATABASE_POOL_SIZE: integerSetting.min(1).default(10),
   DATABASE_QUEUE_SIZE: integerSetting.min(1).default(1000),
   DATABASE_TIMEOUT_MS: millisecondsSetting.default(10_000),
+  DATABASE_PROBE_TIMEOUT_MS: millisecondsSetting.default(2000),
   SMTP_TIMEOUT_MS: millisecondsSetting.default(8000),
   SOCKET_HEARTBEAT_MS: millisecondsSetting.default(HEARTBEAT_INTERVAL_MS),
   SHUTDOWN_TIMEOUT_MS: millisecondsSetting.default(15_000),
@@ -101,6 +102,7 @@ export interface Config {
   /** How many queries may wait for a connection. */
   databaseQueueSize: number;
   databaseTimeoutMs: number;
+  databaseProbeTimeoutMs: number;
   smtpUrl: string;
   smtpTimeoutMs: number;
   mailFrom: string;
@@ -146,6 +148,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     databasePoolSize: settings.DATABASE_POOL_SIZE,
     databaseQueueSize: settings.DATABASE_QUEUE_SIZE,
     databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
+    databaseProbeTimeoutMs: settings.DATABASE_PROBE_TIMEOUT_MS,
     smtpUrl: settings.SMTP_URL,
     smtpTimeoutMs: settings.SMTP_TIMEOUT_MS,
     mailFrom: settings.MAIL_FROM,

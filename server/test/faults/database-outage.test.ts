@@ -16,6 +16,11 @@ import {
 import { OUTAGE_KINDS } from './support/database-proxy';
 import { readResponse, UNAVAILABLE_RESPONSE } from './support/responses';
 
+const SILENT_RESPONSE = {
+  status: 503,
+  body: { code: 'unavailable', message: 'PostgreSQL does not respond' },
+};
+
 /** Only a silent database is detected by a timeout, so only that kind shortens it. */
 async function startWithMember(cluster: Cluster, kind: string) {
   const server = await cluster.startProcess(
@@ -101,6 +106,18 @@ describe.each(OUTAGE_KINDS)('with database connections %s', (kind) => {
   });
 });
 
+test('requests in progress get 503 from the probe, without waiting for their own timeout', async ({
+  cluster,
+}) => {
+  const server = await cluster.startProcess({ DATABASE_TIMEOUT_MS: '3600000' });
+  const member = await createMember(server);
+
+  cluster.proxy.startOutage('silent');
+
+  const requests = [member.sendRequest(api.getHealth), member.sendRequest(api.listExperiences)];
+  expect(await Promise.all(requests.map(readResponse))).toEqual([SILENT_RESPONSE, SILENT_RESPONSE]);
+});
+
 test('once a silent database is detected, requests are refused without a query', async ({
   cluster,
 }) => {
@@ -110,10 +127,7 @@ test('once a silent database is detected, requests are refused without a query',
   cluster.proxy.startOutage('silent');
   await closeCode;
 
-  expect(await readResponse(member.sendRequest(api.listExperiences))).toEqual({
-    status: 503,
-    body: { code: 'unavailable', message: 'PostgreSQL does not respond' },
-  });
+  expect(await readResponse(member.sendRequest(api.listExperiences))).toEqual(SILENT_RESPONSE);
 });
 
 test('a half-open LISTEN connection is replaced', async ({ cluster }) => {

@@ -46,7 +46,7 @@ describe('with a delayed event loop', () => {
       arrivalCount += 1;
       if (arrivalCount === requestCount) setImmediate(() => gate.emit('open'));
     });
-    await registerLoadShedding(app, () => false);
+    await registerLoadShedding(app);
     app.get('/', () => allArrived);
     onTestFinished(() => app.close());
     await app.ready();

@@ -23,7 +23,7 @@ export class DatabaseUnavailableError extends Error {
 }
 
 /** Tests for pg's `query_timeout` error, which has no code. */
-export function isReadTimeout(error: unknown): boolean {
+function isReadTimeout(error: unknown): boolean {
   return error instanceof Error && error.message === 'Query read timeout';
 }
 

@@ -1,6 +1,6 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
 import underPressure from '@fastify/under-pressure';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 const MAX_EVENT_LOOP_DELAY_MS = 250;
 export const MAX_REQUESTS_UNDER_PRESSURE = 200;
@@ -9,24 +9,14 @@ function createUnavailableError(message: string): ApiError {
   return new ApiError('unavailable', message, { retryAfterSeconds: 1 });
 }
 
-/** The browser build's files are the only routes without an operation id, besides the socket. */
-function isApiRequest(request: FastifyRequest): boolean {
-  return request.routeOptions.schema?.operationId !== undefined;
-}
-
-/** Refuses a request before any work if the server is closing, cut off from PostgreSQL or overloaded. */
-export async function registerLoadShedding(
-  app: FastifyInstance,
-  isDatabaseSilent: () => boolean,
-): Promise<void> {
+/** Refuses a request before any work if the server is closing or overloaded. */
+export async function registerLoadShedding(app: FastifyInstance): Promise<void> {
   let isClosing = false;
   app.addHook('preClose', async () => {
     isClosing = true;
   });
-  app.addHook('onRequest', (request, _reply, done) => {
+  app.addHook('onRequest', (_request, _reply, done) => {
     if (isClosing) done(createUnavailableError('The server is shutting down'));
-    else if (isDatabaseSilent() && isApiRequest(request))
-      done(createUnavailableError('PostgreSQL does not respond'));
     else done();
   });
 

@@ -2,6 +2,7 @@ import type { Endpoint, InputOf, ResponseOf } from '@atobanashi/contract/core/en
 import { ApiError } from '@atobanashi/contract/core/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { SharedThrottles } from '../content/throttles';
+import type { CircuitBreaker } from '../database/circuit-breaker';
 import type { Services } from '../services';
 import type { Sessions, Viewer } from '../sessions';
 import { assertAccess } from './access';
@@ -52,6 +53,7 @@ function readIdempotencyKey(request: FastifyRequest): string | undefined {
 export function createRouter(
   app: FastifyInstance,
   sessions: Sessions,
+  circuitBreaker: CircuitBreaker,
   endpoints: Record<string, Endpoint>,
 ): AddRoute {
   app.decorateRequest('viewer', null);
@@ -73,19 +75,21 @@ export function createRouter(
       async onRequest(request) {
         if (access === 'guest') return;
         const token = (request.headers.authorization ?? '').replace(BEARER_PREFIX_PATTERN, '');
-        const viewer = await sessions.loadViewer(sessions.verifyToken(token));
+        const claims = sessions.verifyToken(token);
+        const viewer = await circuitBreaker.runOperation(() => sessions.loadViewer(claims));
         assertAccess(viewer, access);
         request.setDecorator('viewer', viewer);
       },
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const result = await handler({
+        const call: RouteCall<typeof endpoint> = {
           input: parseInput(request) as InputOf<typeof endpoint>,
           viewer: request.getDecorator('viewer'),
           idempotencyKey: readIdempotencyKey(request),
           request,
           reply,
-        });
+        };
+        const result = await circuitBreaker.runOperation<unknown>(() => handler(call));
         if (endpoint.response) return result;
         if (endpoint.responseType) return reply.type(endpoint.responseType).send(result);
         return reply.code(204).send();

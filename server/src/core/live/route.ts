@@ -1,12 +1,13 @@
 import { CLOSE_CODES, LIVE_PATH } from '@atobanashi/contract/live';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import type { CircuitBreaker } from '../database/circuit-breaker';
 import type { RouteContext } from '../http/router';
 import { ConnectionRegistry } from './connections';
 import { deliverNotifications } from './delivery';
 import { NOTIFICATIONS_LOST } from './notification';
 import { serveSocket } from './socket';
-import { startSubscriber, type Subscriber } from './subscriber';
+import { startSubscriber } from './subscriber';
 
 const SOCKET_OPTIONS = {
   maxPayload: 8 * 1024,
@@ -17,7 +18,8 @@ const SOCKET_OPTIONS = {
 export async function registerLiveRoute(
   app: FastifyInstance,
   context: RouteContext,
-): Promise<Subscriber> {
+  circuitBreaker: CircuitBreaker,
+): Promise<void> {
   const registry = new ConnectionRegistry();
   let lastDelivery = Promise.resolve();
 
@@ -37,6 +39,8 @@ export async function registerLiveRoute(
   });
 
   const subscriber = await startSubscriber(context, {
+    onConnect: () => circuitBreaker.close(),
+    onTimeout: () => circuitBreaker.open(),
     onDisconnect: closeAllSockets,
     onNotifications(notifications) {
       if (notifications === NOTIFICATIONS_LOST) return closeAllSockets();
@@ -54,5 +58,4 @@ export async function registerLiveRoute(
     if (subscriber.isListening()) serveSocket(socket, context, registry);
     else socket.close(CLOSE_CODES.tryAgainLater);
   });
-  return subscriber;
 }

@@ -1,24 +1,24 @@
 import pg from 'pg';
 import { getConnectionOptions } from '../database/connection';
-import { isReadTimeout } from '../database/pool';
+import { startWatchdog } from '../database/watchdog';
 import type { Services } from '../services';
 import type { LiveNotification, NOTIFICATIONS_LOST } from './notification';
 import { LIVE_CHANNEL } from './publisher';
 
 const RECONNECT_DELAY_MS = 500;
-const PROBE_INTERVAL_MS = 1000;
 const LISTEN_STATEMENT = `LISTEN ${LIVE_CHANNEL}`;
 
 interface SubscriberHandlers {
   onNotifications(notifications: LiveNotification[] | typeof NOTIFICATIONS_LOST): void;
+  onConnect(): void;
+  /** PostgreSQL did not answer a probe in time. `onDisconnect` follows. */
+  onTimeout(): void;
   /** Notifications are lost from this call until `isListening` is true again. */
   onDisconnect(): void;
 }
 
 export interface Subscriber {
   isListening(): boolean;
-  /** True from a probe that timed out until PostgreSQL responds again. */
-  isDatabaseSilent(): boolean;
   close(): Promise<void>;
 }
 
@@ -29,15 +29,14 @@ export async function startSubscriber(
 ): Promise<Subscriber> {
   let listeningClient: pg.Client | undefined;
   let reconnectTimer: NodeJS.Timeout | undefined;
-  let probeTimer: NodeJS.Timeout | undefined;
-  let isDatabaseSilent = false;
+  let stopWatchdog: (() => void) | undefined;
   let isClosed = false;
   let lastAttempt = connect();
 
   async function connect(): Promise<void> {
     const client = new pg.Client({
       ...getConnectionOptions(config.databaseUrl),
-      query_timeout: config.databaseTimeoutMs / 2,
+      query_timeout: config.databaseTimeoutMs,
     });
     client.on('error', (error) => log.warn({ err: error }, 'Live subscription lost'));
     client.on('notification', ({ payload = '[]' }) =>
@@ -48,8 +47,8 @@ export async function startSubscriber(
       await client.connect();
       await client.query(LISTEN_STATEMENT);
       listeningClient = client;
-      isDatabaseSilent = false;
-      probeTimer = setTimeout(probeConnection, PROBE_INTERVAL_MS, client);
+      handlers.onConnect();
+      watchConnection(client);
     } catch (error) {
       log.debug({ err: error }, 'Live subscription failed');
       await client.end();
@@ -57,21 +56,20 @@ export async function startSubscriber(
   }
 
   /** A half-open connection raises no event. Repeating LISTEN has no effect but needs a response. */
-  async function probeConnection(client: pg.Client): Promise<void> {
-    try {
-      await client.query(LISTEN_STATEMENT);
-      probeTimer?.refresh();
-    } catch (error) {
-      // Closing the connection rejects a probe that is in flight.
-      if (isClosed) return;
-      log.warn({ err: error }, 'Live subscription probe failed');
-      isDatabaseSilent = isReadTimeout(error);
-      await client.end();
-    }
+  function watchConnection(client: pg.Client): void {
+    stopWatchdog = startWatchdog({
+      sendProbe: () => client.query(LISTEN_STATEMENT),
+      timeoutMs: config.databaseProbeTimeoutMs,
+      onTimeout() {
+        log.warn('Live subscription probe timed out');
+        handlers.onTimeout();
+        void client.end();
+      },
+    });
   }
 
   function handleDisconnect(): void {
-    clearTimeout(probeTimer);
+    stopWatchdog?.();
     listeningClient = undefined;
     if (isClosed) return;
     handlers.onDisconnect();
@@ -81,12 +79,11 @@ export async function startSubscriber(
   await lastAttempt;
   return {
     isListening: () => listeningClient !== undefined,
-    isDatabaseSilent: () => isDatabaseSilent,
     async close() {
       isClosed = true;
       clearTimeout(reconnectTimer);
       await lastAttempt;
-      clearTimeout(probeTimer);
+      stopWatchdog?.();
       await listeningClient?.end();
     },
   };
