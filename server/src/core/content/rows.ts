@@ -1,6 +1,7 @@
 import type { Content, ContentStatus, Post } from '@atobanashi/contract/core/content';
 import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
 import { createExcerpt } from '@atobanashi/contract/core/text';
+import { formatTimestamp } from '../database/timestamps';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../users';
 
 export const CONTENT_COLUMNS = [
@@ -8,7 +9,7 @@ export const CONTENT_COLUMNS = [
   'content.status',
   'content.hidden_reason',
   'content.version',
-  'content.created_at',
+  formatTimestamp('content.created_at').as('created_at'),
   ...AUTHOR_COLUMNS,
 ] as const;
 
@@ -17,7 +18,7 @@ export interface ContentRow extends AuthorRow {
   status: ContentStatus;
   hidden_reason: ReportReason | null;
   version: number;
-  created_at: Date;
+  created_at: string;
 }
 
 export function toContent(row: ContentRow): Content {
@@ -26,7 +27,7 @@ export function toContent(row: ContentRow): Content {
     status: row.status,
     hiddenReason: row.status === 'hidden' ? (row.hidden_reason ?? 'other') : undefined,
     version: row.version,
-    createdAt: row.created_at.toISOString(),
+    createdAt: row.created_at,
     author: toAuthor(row),
   };
 }

@@ -1,9 +1,10 @@
 import type { ContentKind } from '@atobanashi/contract/core/content';
 import type { ReportReason } from '@atobanashi/contract/core/report-reasons';
 import type { DataExport, ExportedContent } from '@atobanashi/contract/features/accounts';
-import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import type { DB } from '../../core/database/schema.generated';
+import { formatTimestamp } from '../../core/database/timestamps';
 import type { Services } from '../../core/services';
 import { createAccountDeletedError } from '../../core/sessions';
 import { getUser } from '../profiles/queries';
@@ -13,10 +14,6 @@ type ExportPart<Key extends keyof DataExport> = Promise<Pick<DataExport, Key>>;
 const HIDDEN_REASON = sql<ReportReason | null>`
   CASE WHEN content.status = 'hidden' THEN content.hidden_reason END
 `;
-
-function formatTimestamp(column: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** Unlike `selectVisibleContent`, this ignores blocks and the parent's status. */
 function selectOwnContent(

@@ -8,7 +8,7 @@ import type {
   TroubleTag,
 } from '@atobanashi/contract/features/experiences';
 import { getAppGroup, OTHER_APPS } from '@atobanashi/contract/features/matching-apps';
-import type { Insertable, SelectQueryBuilder } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import { POST_COLUMNS, toPost, type PostRow } from '../../core/content/rows';
 import { selectVisibleContent, type ContentSchema } from '../../core/content/visibility';
 import type { Operand } from '../../core/database/compiled-query';
@@ -28,7 +28,7 @@ export interface ExperienceRow extends PostRow, ReactionRow {
   partner_age_band: PartnerAgeBand;
   satisfaction: number;
   outcome: Outcome | null;
-  trouble_tags: string[];
+  trouble_tags: TroubleTag[];
 }
 
 export type ExperienceQuery<Row = ExperienceRow> = SelectQueryBuilder<
@@ -37,12 +37,15 @@ export type ExperienceQuery<Row = ExperienceRow> = SelectQueryBuilder<
   Row
 >;
 
+// The driver parses JSON faster than an array.
+const TROUBLE_TAGS_COLUMN = sql<TroubleTag[]>`to_json(trouble_tags)`.as('trouble_tags');
+
 export function selectExperiences(db: Database, viewerId: Operand<string>): ExperienceQuery {
   return selectVisibleContent(db, viewerId)
     .innerJoin('experiences', 'experiences.id', 'content.id')
     .select([...POST_COLUMNS, ...REACTION_COLUMNS, selectMyReactions(viewerId)])
     .select(['app_name', 'partner_gender', 'partner_age_band', 'satisfaction'])
-    .select(['experiences.outcome', 'trouble_tags']);
+    .select(['experiences.outcome', TROUBLE_TAGS_COLUMN]);
 }
 
 export function toExperience(row: ExperienceRow): Experience {
@@ -53,7 +56,7 @@ export function toExperience(row: ExperienceRow): Experience {
     partnerAgeBand: row.partner_age_band,
     satisfaction: row.satisfaction,
     outcome: row.outcome,
-    troubleTags: row.trouble_tags as TroubleTag[],
+    troubleTags: row.trouble_tags,
   });
 }
 
