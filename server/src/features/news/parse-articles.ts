@@ -3,6 +3,7 @@ import { takeCharacters, trimText } from '@atobanashi/contract/core/text';
 import { HEADLINE_LIMIT, SOURCE_NAME_LIMIT } from '@atobanashi/contract/features/news';
 import { decodeHTMLStrict } from 'entities';
 import { parseFeed } from 'feedsmith';
+import { parseFeedDate } from './parse-feed-date';
 
 const MAX_ITEMS_PER_FEED = 200;
 // A tag starts with a Latin letter, so a headline's `<速報>` stays.
@@ -69,13 +70,6 @@ function toPlainText(html = ''): string {
   return trimText(text.replaceAll('\0', '').replace(/\s+/g, ' '));
 }
 
-/** Returns `now` for a date that is missing, unparsable or in the future. */
-function parseDate(text: string | undefined, now: Date): Date {
-  // `Date` knows only North American time zone abbreviations.
-  const date = new Date(text?.replace(/JST$/, '+0900') ?? now);
-  return date < now ? date : now;
-}
-
 /** Returns the items of an RSS 1.0, RSS 2.0 or Atom feed that have a title and an http(s) link. */
 export function parseArticles(text: string, feedUrl: string, now: Date): Article[] {
   const { title, baseUrl = '', items = [] } = parseItems(text);
@@ -94,7 +88,7 @@ export function parseArticles(text: string, feedUrl: string, now: Date): Article
       description: toPlainText(item.description),
       sourceName,
       url,
-      publishedAt: parseDate(item.date, now),
+      publishedAt: parseFeedDate(item.date, now),
     };
   });
 }
