@@ -74,6 +74,30 @@ test('a trouble rate opens the posts behind it', async ({ app, server }) => {
   await expect(app.getControl('button', 'No-show')).toBeInViewport();
 });
 
+test('Back returns from the posts behind a figure to the same chart', async ({ app, server }) => {
+  await app.openAs(await createCommunity(server), '/app/compare');
+  await app.openTab('Met again');
+  const figure = app.screen.getByRole('link', { name: /Pairs.*40%/ });
+  await figure.click();
+  await app.getControl('heading', 'Experiences').waitFor();
+
+  await app.pressButton('Back');
+
+  await expect(figure).toBeVisible();
+});
+
+test('the posts behind a figure keep their filters after a reload', async ({ app, server }) => {
+  await app.openAs(await createCommunity(server), '/app/experiences?appName=Pairs');
+  await app.pressButton('Satisfaction');
+  await app.screen.getByRole('radio', { name: '★1' }).click();
+  await app.page.waitForURL(/satisfaction=1/);
+
+  await app.page.reload();
+
+  await expect(app.screen.getByRole('button', { name: '★1' })).toBeVisible();
+  await expect(app.entries).toHaveText([new RegExp(NO_SHOW_BODY)]);
+});
+
 test('the share who met again opens both of its outcomes', async ({ app, server }) => {
   await app.openAs(await createCommunity(server), '/app/compare');
 

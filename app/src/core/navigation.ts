@@ -1,3 +1,4 @@
+import type { FeedFilters } from '@atobanashi/contract/features/experiences';
 import type { TargetKey } from '@atobanashi/contract/features/reports';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -19,6 +20,7 @@ export type RootParamList = {
   Code: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  FilteredFeed: FeedFilters | undefined;
   Experience: { id: string };
   NewExperience: undefined;
   EditExperience: { id: string };

@@ -12,6 +12,7 @@ import {
   NewExperienceScreen,
 } from '../features/experiences/ExperienceEditorScreens';
 import { ExperienceScreen } from '../features/experiences/ExperienceScreen';
+import { FilteredFeedScreen } from '../features/experiences/FilteredFeedScreen';
 import { InboxScreen } from '../features/inbox/InboxScreen';
 import { CompareAppsScreen } from '../features/insights/CompareAppsScreen';
 import { NewsScreen } from '../features/news/NewsScreen';
@@ -66,6 +67,7 @@ export function RootNavigator({ status, isModerator }: RootNavigatorProps): Reac
       {status === 'signedIn' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="FilteredFeed" component={FilteredFeedScreen} />
           <Stack.Screen name="Experience" component={ExperienceScreen} />
           <Stack.Screen name="NewExperience" component={NewExperienceScreen} />
           <Stack.Screen name="EditExperience" component={EditExperienceScreen} />

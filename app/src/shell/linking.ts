@@ -22,6 +22,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParamList> 
             MyPage: 'me',
           },
         },
+        FilteredFeed: { path: 'experiences', parse: { satisfaction: Number } },
         NewExperience: 'experiences/new',
         Experience: 'experiences/:id',
         EditExperience: 'experiences/:id/edit',

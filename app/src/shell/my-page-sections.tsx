@@ -8,9 +8,8 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { OpenHomeButton } from '../features/content/OpenHomeButton';
+import { NewPostButton } from '../features/content/NewPostButton';
 import { ExperienceCard } from '../features/experiences/ExperienceCard';
-import { ShareExperienceButton } from '../features/experiences/ShareExperienceButton';
-import { AskButton } from '../features/questions/AskButton';
 import { QuestionCard } from '../features/questions/QuestionCard';
 import { ReplyCard } from '../features/replies/ReplyCard';
 
@@ -21,7 +20,7 @@ export const MY_PAGE_SECTIONS = [
     renderItem: (id: string): ReactElement => <ExperienceCard id={id} />,
     emptyIcon: NotebookPen,
     emptyMessage: msg`Your experiences will be collected here.`,
-    emptyAction: <ShareExperienceButton />,
+    emptyAction: <NewPostButton kind="experience" />,
   },
   {
     label: msg`My questions`,
@@ -29,7 +28,7 @@ export const MY_PAGE_SECTIONS = [
     renderItem: (id: string): ReactElement => <QuestionCard id={id} />,
     emptyIcon: MessageCircleQuestionMark,
     emptyMessage: msg`Your questions will be collected here.`,
-    emptyAction: <AskButton />,
+    emptyAction: <NewPostButton kind="question" />,
   },
   {
     label: msg`Liked`,

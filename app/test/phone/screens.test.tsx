@@ -38,6 +38,7 @@ const SCREENS: Record<string, { path: string; text: string; viewer?: Viewer }> =
   Map: { path: 'map', text: 'Café' },
   Talk: { path: 'talk', text: 'Hobbies' },
   MyPage: { path: 'me', text: EXPERIENCE_INPUT.body },
+  FilteredFeed: { path: 'experiences?appName=Pairs', text: EXPERIENCE_INPUT.body },
   Experience: { path: 'experiences/:experience', text: REPLY_BODY },
   NewExperience: { path: 'experiences/new', text: 'Impressions' },
   EditExperience: { path: 'experiences/:experience/edit', text: 'Impressions' },

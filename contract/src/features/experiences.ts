@@ -82,6 +82,10 @@ const feedFiltersSchema = partnerFiltersSchema.shape({
 });
 export type FeedFilters = InferType<typeof feedFiltersSchema>;
 
+export function hasActiveFilter(filters: FeedFilters): boolean {
+  return Object.values(filters).some((value) => value !== undefined);
+}
+
 /** What a live event tells of a new experience. */
 export interface FeedFilterFields {
   /** A result of `getAppGroup`, because any other name is a member's text. */

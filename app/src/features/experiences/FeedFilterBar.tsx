@@ -1,14 +1,11 @@
-import type { FeedFilters } from '@atobanashi/contract/features/experiences';
+import { hasActiveFilter, type FeedFilters } from '@atobanashi/contract/features/experiences';
 import { useLingui } from '@lingui/react/macro';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
-import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { useAccount } from '../../core/context';
 import { IconButton } from '../../ui/IconButton';
 import { FilterBar } from '../../ui/list/FilterBar';
-import { FeedStore } from './feed-store';
-import { FeedFilterChip } from './FeedFilterChip';
+import { FeedFilterChip, type FeedFilterProps } from './FeedFilterChip';
 
 const FILTER_NAMES: (keyof FeedFilters)[] = [
   'appName',
@@ -21,9 +18,8 @@ const FILTER_NAMES: (keyof FeedFilters)[] = [
 ];
 
 /** The bar is wider than a phone, so the active filters come first and scroll into view. */
-export const FeedFilterBar = observer(function FeedFilterBar(): ReactNode {
+export function FeedFilterBar({ filters, onChange }: FeedFilterProps): ReactNode {
   const { t } = useLingui();
-  const { filters, isFiltered, setFilters } = useAccount().getStore(FeedStore);
   const barRef = useRef<ScrollView>(null);
   useEffect(() => {
     barRef.current?.scrollTo({ x: 0, animated: false });
@@ -33,12 +29,12 @@ export const FeedFilterBar = observer(function FeedFilterBar(): ReactNode {
   const inactiveNames = FILTER_NAMES.filter((name) => filters[name] === undefined);
   return (
     <FilterBar ref={barRef}>
-      {isFiltered && (
-        <IconButton icon={FunnelX} label={t`Show all experiences`} onPress={() => setFilters({})} />
+      {hasActiveFilter(filters) && (
+        <IconButton icon={FunnelX} label={t`Show all experiences`} onPress={() => onChange({})} />
       )}
       {[...activeNames, ...inactiveNames].map((name) => (
-        <FeedFilterChip key={name} name={name} filters={filters} onChange={setFilters} />
+        <FeedFilterChip key={name} name={name} filters={filters} onChange={onChange} />
       ))}
     </FilterBar>
   );
-});
+}

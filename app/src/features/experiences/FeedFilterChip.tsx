@@ -56,14 +56,17 @@ const FILTERS: FilterDefinitions = {
   },
 };
 
-interface FeedFilterChipProps {
-  name: keyof FeedFilters;
+export interface FeedFilterProps {
   filters: FeedFilters;
   onChange(filters: FeedFilters): void;
 }
 
 /** Edits the filter `name` within `filters`. */
-export function FeedFilterChip({ name, filters, onChange }: FeedFilterChipProps): ReactNode {
+export function FeedFilterChip({
+  name,
+  filters,
+  onChange,
+}: FeedFilterProps & { name: keyof FeedFilters }): ReactNode {
   const { t, i18n } = useLingui();
   return (
     <FilterChip<string | number>

@@ -1,15 +1,11 @@
 import { experienceEndpoints } from '@atobanashi/contract/features/experiences';
 import { useLingui } from '@lingui/react/macro';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../core/context';
 import { useContentIds } from '../../core/data/use-paged-query';
 import { useRootNavigation } from '../../core/navigation';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
@@ -19,11 +15,11 @@ import { InboxButton } from '../inbox/InboxButton';
 import { NewsButton } from '../news/NewsButton';
 import { SearchButton } from '../search/SearchButton';
 import { CompareAppsLink } from '../insights/CompareAppsLink';
+import { EmptyFeed } from './EmptyFeed';
 import { ExperienceCard } from './ExperienceCard';
 import { FeedStore } from './feed-store';
 import { FeedFilterBar } from './FeedFilterBar';
 import { NewPostsPill } from './NewPostsPill';
-import { ShareExperienceButton } from './ShareExperienceButton';
 
 export const HomeScreen = observer(function HomeScreen(): ReactNode {
   const { t } = useLingui();
@@ -41,22 +37,6 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
     void query.refreshList();
   }
 
-  const emptyState = feed.isFiltered ? (
-    <EmptyState
-      icon={SearchX}
-      message={t`No experiences match these filters.`}
-      action={
-        <Button variant="secondary" label={t`Clear filters`} onPress={() => feed.setFilters({})} />
-      }
-    />
-  ) : (
-    <EmptyState
-      icon={NotebookPen}
-      message={t`No experiences yet — share the first.`}
-      action={<ShareExperienceButton />}
-    />
-  );
-
   return (
     <Screen
       title={t`Atobanashi`}
@@ -68,14 +48,14 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
         </>
       }
     >
-      <FeedFilterBar />
+      <FeedFilterBar filters={feed.filters} onChange={feed.setFilters} />
       <Column isFlexible>
         <PagedList
           listRef={listRef}
           query={query}
           header={<CompareAppsLink />}
           renderItem={(id) => <ExperienceCard id={id} />}
-          emptyState={emptyState}
+          emptyState={<EmptyFeed filters={feed.filters} onChange={feed.setFilters} />}
           onRefresh={() => feed.dismissArrivals(newPostIds)}
         />
         {newPostIds.length > 0 && (

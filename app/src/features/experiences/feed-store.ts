@@ -24,10 +24,6 @@ export class FeedStore {
     account.live.addEventListener(this.recordArrival);
   }
 
-  get isFiltered(): boolean {
-    return Object.values(this.filters).some((value) => value !== undefined);
-  }
-
   setFilters(filters: FeedFilters): void {
     this.filters = filters;
   }

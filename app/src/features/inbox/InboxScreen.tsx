@@ -7,7 +7,7 @@ import { usePagedQuery } from '../../core/data/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
-import { ShareExperienceButton } from '../experiences/ShareExperienceButton';
+import { NewPostButton } from '../content/NewPostButton';
 import { InboxRow } from './InboxRow';
 import { useReadState } from './use-read-state';
 
@@ -24,7 +24,7 @@ export const InboxScreen = observer(function InboxScreen(): ReactNode {
           <EmptyState
             icon={Bell}
             message={t`Replies and reactions to your posts will arrive here.`}
-            action={<ShareExperienceButton />}
+            action={<NewPostButton kind="experience" />}
           />
         }
       />

@@ -1,4 +1,4 @@
-import type { FeedFilters } from '@atobanashi/contract/features/experiences';
+import { hasActiveFilter, type FeedFilters } from '@atobanashi/contract/features/experiences';
 import { MIN_AUTHOR_COUNT, type AppInsight } from '@atobanashi/contract/features/insights';
 import { useLingui } from '@lingui/react/macro';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -7,6 +7,7 @@ import { observer } from 'mobx-react-lite';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../core/context';
+import { useRootNavigation } from '../../core/navigation';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Entry } from '../../ui/content/Entry';
@@ -16,9 +17,8 @@ import { Notice } from '../../ui/Notice';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/tokens';
+import { NewPostButton } from '../content/NewPostButton';
 import { formatAppName } from '../experiences/labels';
-import { ShareExperienceButton } from '../experiences/ShareExperienceButton';
-import { useOpenFeed } from '../experiences/use-open-feed';
 import { ComparisonStore } from './comparison-store';
 import { MEASURES } from './measures';
 
@@ -30,10 +30,9 @@ export const Comparison = observer(function Comparison({
 }): ReactNode {
   const { t, i18n } = useLingui();
   const account = useAccount();
-  const openFeed = useOpenFeed();
+  const navigation = useRootNavigation();
   const { filters, measure, setFilters } = account.getStore(ComparisonStore);
   const { description, getFigure, Chart } = MEASURES[measure];
-  const isFiltered = Object.values(filters).some((value) => value !== undefined);
   const chartedApps = insights.flatMap((insight) => {
     const figure = getFigure(insight);
     return figure === null ? [] : [{ insight, figure }];
@@ -43,7 +42,7 @@ export const Comparison = observer(function Comparison({
   );
 
   function openPosts(appName: string, figureFilters: FeedFilters = {}): void {
-    openFeed({ ...filters, ...figureFilters, appName });
+    navigation.navigate('FilteredFeed', { ...filters, ...figureFilters, appName });
   }
 
   return (
@@ -53,10 +52,10 @@ export const Comparison = observer(function Comparison({
           icon={ChartColumn}
           message={t`Figures appear once ${MIN_AUTHOR_COUNT} members have answered for an app.`}
           action={
-            isFiltered ? (
+            hasActiveFilter(filters) ? (
               <Button variant="secondary" label={t`Clear filters`} onPress={() => setFilters({})} />
             ) : (
-              <ShareExperienceButton />
+              <NewPostButton kind="experience" />
             )
           }
         />

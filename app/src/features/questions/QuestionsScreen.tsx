@@ -14,10 +14,10 @@ import { FilterBar, FilterChip } from '../../ui/list/FilterBar';
 import { PagedList } from '../../ui/list/PagedList';
 import { useTabListRef } from '../../ui/list/use-tab-list-ref';
 import { Screen } from '../../ui/Screen';
+import { NewPostButton } from '../content/NewPostButton';
 import { InboxButton } from '../inbox/InboxButton';
 import { DateSafetyLink } from '../safety/DateSafetyLink';
 import { SearchButton } from '../search/SearchButton';
-import { AskButton } from './AskButton';
 import { getCategoryOptions } from './labels';
 import { QuestionCard } from './QuestionCard';
 
@@ -72,7 +72,7 @@ export const QuestionsScreen = observer(function QuestionsScreen(): ReactNode {
                 ? t`No questions in this category yet.`
                 : t`No questions yet. No worry is too small to ask about.`
             }
-            action={<AskButton />}
+            action={<NewPostButton kind="question" />}
           />
         }
       />

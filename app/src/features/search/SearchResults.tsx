@@ -8,7 +8,7 @@ import { useAccount } from '../../core/context';
 import { usePagedQuery } from '../../core/data/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/list/PagedList';
-import { AskButton } from '../questions/AskButton';
+import { NewPostButton } from '../content/NewPostButton';
 import { AppFeedLinks } from './AppFeedLinks';
 import { SearchResultCard } from './SearchResultCard';
 
@@ -39,7 +39,7 @@ export const SearchResults = observer(function SearchResults({
         <EmptyState
           icon={SearchX}
           message={t`Nothing found. Try fewer or shorter words, or ask everyone.`}
-          action={<AskButton />}
+          action={<NewPostButton kind="question" />}
         />
       }
     />
