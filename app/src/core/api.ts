@@ -53,6 +53,7 @@ function toApiError(error: unknown): ApiError {
   return new ApiError(failure.data.code, failure.data.message, {
     fields: failure.data.fields,
     contentId: failure.data.contentId,
+    savedValues: failure.data.savedValues,
     retryAfterSeconds,
   });
 }

@@ -4,6 +4,7 @@ import { findPersonalInfo } from '@atobanashi/contract/core/personal-info';
 import { createExcerpt } from '@atobanashi/contract/core/text';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import { EditConflictError } from '../core/forms/edit-conflict-error';
 
 const MESSAGE_BY_ERROR_CODE: Partial<Record<ErrorCode, MessageDescriptor>> = {
   code_invalid: msg`Code invalid or expired`,
@@ -15,11 +16,19 @@ const MESSAGE_BY_ERROR_CODE: Partial<Record<ErrorCode, MessageDescriptor>> = {
   too_large: msg`That is too large to send.`,
 };
 
+function describeEditConflict({ savedTexts }: EditConflictError): MessageDescriptor {
+  const savedText = createExcerpt(savedTexts.join(' / '));
+  return savedText === ''
+    ? msg`Another moderator has changed the same field. Save again to replace their change.`
+    : msg`Another moderator has changed the same field to “${savedText}”. Save again to replace it.`;
+}
+
 /** Words a failed write. `fallback` covers network and server failures. */
 export function describeError(
   error: unknown,
   fallback = msg`Couldn't save — retry`,
 ): MessageDescriptor {
+  if (error instanceof EditConflictError) return describeEditConflict(error);
   if (!(error instanceof ApiError)) return fallback;
   if (error.code === 'slow_down') {
     const minutes = Math.ceil((error.retryAfterSeconds ?? 1) / 60);

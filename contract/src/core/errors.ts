@@ -11,6 +11,7 @@ export const STATUS_BY_ERROR_CODE = {
   not_found: 404,
   already_exists: 409,
   already_sent: 409,
+  edit_conflict: 409,
   too_large: 413,
   slow_down: 429,
   internal: 500,
@@ -42,11 +43,14 @@ export interface ErrorBody {
   fields?: FieldErrors;
   /** With `already_sent`: the content that the key created, unless it has been deleted. */
   contentId?: string;
+  /** With `edit_conflict`: the current value of each conflicting field. */
+  savedValues?: Record<string, unknown>;
 }
 
 interface ErrorDetails {
   fields?: FieldErrors;
   contentId?: string;
+  savedValues?: Record<string, unknown>;
   retryAfterSeconds?: number;
 }
 
@@ -55,6 +59,7 @@ export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly fields?: FieldErrors;
   readonly contentId?: string;
+  readonly savedValues?: Record<string, unknown>;
   readonly retryAfterSeconds?: number;
 
   constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
@@ -63,6 +68,7 @@ export class ApiError extends Error {
     this.code = code;
     this.fields = details.fields;
     this.contentId = details.contentId;
+    this.savedValues = details.savedValues;
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

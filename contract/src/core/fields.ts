@@ -38,7 +38,7 @@ function defineText(
   findError: (text: string, limit: TextLimit) => FieldErrorCode | undefined,
 ): StringSchema {
   return string()
-    .meta({ description: `${limit.min} to ${limit.max} visible characters` })
+    .meta({ description: `${limit.min} to ${limit.max} visible characters`, isText: true })
     .transform((value: unknown) => {
       if (typeof value !== 'string') return value;
       return trimText(limit.isMultiline ? value : value.replace(LINE_BREAK_PATTERN, ' '));
@@ -54,10 +54,10 @@ export function definePublicText(limit: TextLimit): StringSchema {
   return defineText(limit, findPublicTextError).meta({ isPublicText: true });
 }
 
-/** Returns the names of the fields of `schema` that were made by `definePublicText`. */
-export function listPublicTextFields(schema: AnyObjectSchema): string[] {
+/** Returns the names of the text fields of `schema`. `isPublicText` omits the unfiltered ones. */
+export function listTextFields(schema: AnyObjectSchema, flag: 'isText' | 'isPublicText'): string[] {
   return Object.entries(schema.describe().fields)
-    .filter(([, field]) => 'meta' in field && field.meta?.isPublicText)
+    .filter(([, field]) => 'meta' in field && field.meta?.[flag])
     .map(([name]) => name);
 }
 

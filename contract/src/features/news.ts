@@ -8,6 +8,7 @@ import {
 } from '../core/fields';
 import { parseHttpUrl } from '../core/http-url';
 import { definePage, pageInputSchema } from '../core/paging';
+import { defineExpectedValues } from '../core/patch';
 
 const NEWS_STATUSES = ['draft', 'published'] as const;
 export type NewsStatus = (typeof NEWS_STATUSES)[number];
@@ -109,7 +110,15 @@ export const newsEndpoints = {
     access: 'moderator',
     input: idInputSchema
       .concat(newsInputSchema.partial())
-      .shape({ publishedAt: publishedAtSchema }),
+      .shape({
+        publishedAt: publishedAtSchema,
+        expected: defineExpectedValues({
+          headline: string(),
+          summary: string(),
+          sourceName: string(),
+          url: string(),
+        }),
+      }),
     response: editableNewsItemSchema,
   }),
   deleteNews: defineEndpoint({

@@ -8,6 +8,7 @@ import {
   type TextLimit,
 } from '../core/fields';
 import { definePage, pageInputSchema } from '../core/paging';
+import { defineExpectedValues } from '../core/patch';
 import { foldName } from '../core/text';
 import { getDistanceMeters, type Coordinates } from './geography';
 
@@ -48,7 +49,6 @@ export const spotInputSchema = spotDetailsSchema.shape({
 });
 
 export const spotCorrectionSchema = spotDetailsSchema.shape({ featured: boolean().required() });
-export type SpotCorrection = InferType<typeof spotCorrectionSchema>;
 
 export const spotCommentFormSchema = object({
   body: definePublicText(SPOT_COMMENT_LIMIT).defined(),
@@ -197,7 +197,18 @@ export const spotEndpoints = {
     path: '/moderation/spots/:id',
     summary: 'Correct or feature a spot',
     access: 'moderator',
-    input: spotCorrectionSchema.partial().concat(contentIdInputSchema),
+    input: spotCorrectionSchema
+      .partial()
+      .concat(contentIdInputSchema)
+      .shape({
+        expected: defineExpectedValues({
+          name: string(),
+          category: string(),
+          lat: number(),
+          lng: number(),
+          address: string(),
+        }),
+      }),
     response: spotSchema,
   }),
 };

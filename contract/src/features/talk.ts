@@ -1,6 +1,7 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { defineEndpoint } from '../core/endpoint';
 import { defineUnfilteredText, serialIdSchema, uuidSchema, type TextLimit } from '../core/fields';
+import { defineExpectedValues } from '../core/patch';
 
 export const GENRE_ICONS = [
   'palette',
@@ -93,7 +94,10 @@ export const talkEndpoints = {
     path: '/moderation/talk/genres/:id',
     summary: 'Edit or move a genre',
     access: 'moderator',
-    input: idInputSchema.concat(genreInputSchema.partial()).shape({ order: orderSchema }),
+    input: idInputSchema.concat(genreInputSchema.partial()).shape({
+      order: orderSchema,
+      expected: defineExpectedValues({ name: string(), nameEn: string(), icon: string() }),
+    }),
     response: librarySchema,
   }),
   deleteTalkGenre: defineEndpoint({
@@ -118,7 +122,10 @@ export const talkEndpoints = {
     path: '/moderation/talk/topics/:id',
     summary: 'Edit or move a topic',
     access: 'moderator',
-    input: idInputSchema.concat(topicInputSchema.partial()).shape({ order: orderSchema }),
+    input: idInputSchema.concat(topicInputSchema.partial()).shape({
+      order: orderSchema,
+      expected: defineExpectedValues({ genreId: string(), text: string(), textEn: string() }),
+    }),
     response: librarySchema,
   }),
   deleteTalkTopic: defineEndpoint({

@@ -1,16 +1,12 @@
-import { hasErrorCode } from '@atobanashi/contract/core/errors';
+import { ApiError, hasErrorCode } from '@atobanashi/contract/core/errors';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues, Path } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
 import { useAccount, useApp } from '../context';
+import { rebaseDraft, type Draft } from './draft';
+import { EditConflictError } from './edit-conflict-error';
 import { useSaveForm, type SaveForm, type SaveFormOptions } from './use-save-form';
 import { UnconfirmedTextError, useThinkTwice } from './use-think-twice';
-
-interface Draft<Values> {
-  values: Partial<Values>;
-  /** Kept until the draft is sent, so that sending it again after a lost response creates nothing new. */
-  idempotencyKey: string;
-}
 
 interface DraftFormOptions<Values extends FieldValues, Result> extends Omit<
   SaveFormOptions<Values>,
@@ -18,7 +14,8 @@ interface DraftFormOptions<Values extends FieldValues, Result> extends Omit<
 > {
   /** Names the draft's destination, such as `reply.42`. */
   draftKey: string;
-  sendValues(values: Values, idempotencyKey: string): Promise<Result>;
+  /** `baseValues` are the `defaultValues` that the edit started from. */
+  sendValues(values: Values, idempotencyKey: string, baseValues: Partial<Values>): Promise<Result>;
   /** Called only if the form is still on screen. */
   onSent(result: Result): void;
 }
@@ -33,20 +30,27 @@ export function useDraftForm<Values extends FieldValues, Result>(
   options: DraftFormOptions<Values, Result>,
 ): DraftForm<Values> {
   const { platform } = useApp();
-  const { storage } = useAccount();
+  const { storage, queryClient } = useAccount();
+  const schema = options.schema as AnyObjectSchema;
   const storageKey = `draft.${options.draftKey}`;
-  const [restoredDraft] = useState(() => storage.getItem(storageKey) as Draft<Values> | undefined);
+  const [restoredDraft] = useState(() => storage.getItem(storageKey) as Draft | undefined);
+  const [initialState] = useState(() => rebaseDraft(restoredDraft, options.defaultValues));
+  const baseValues = useRef(initialState.baseValues);
   const [hasDraft, setHasDraft] = useState(restoredDraft !== undefined);
   const isMounted = useRef(false);
   // Not read from storage: a send that an earlier form started may remove the draft that this one shows.
   const idempotencyKey = useRef(restoredDraft?.idempotencyKey);
-  const thinkTwice = useThinkTwice(options.schema as AnyObjectSchema, options.defaultValues);
+  const thinkTwice = useThinkTwice(schema, options.defaultValues);
   const { findings, closePrompt } = thinkTwice;
 
   const storeDraft = useCallback(
-    (values: Partial<Values>, newKey?: string): Draft<Values> => {
+    (values: Partial<Values>, newKey?: string): Draft => {
       idempotencyKey.current = newKey ?? idempotencyKey.current ?? platform.createUuid();
-      const draft = { values, idempotencyKey: idempotencyKey.current };
+      const draft = {
+        values,
+        baseValues: baseValues.current,
+        idempotencyKey: idempotencyKey.current,
+      };
       storage.setItem(storageKey, draft);
       setHasDraft(true);
       return draft;
@@ -56,13 +60,14 @@ export function useDraftForm<Values extends FieldValues, Result>(
 
   const saveForm = useSaveForm({
     schema: options.schema,
-    defaultValues: { ...options.defaultValues, ...restoredDraft?.values } as DefaultValues<Values>,
+    defaultValues: initialState.values as DefaultValues<Values>,
     saveValues: sendDraft,
   });
   const { form } = saveForm;
 
   function discardDraft(): void {
     form.reset(options.defaultValues);
+    baseValues.current = options.defaultValues;
     idempotencyKey.current = undefined;
     storage.setItem(storageKey, undefined);
     setHasDraft(false);
@@ -72,13 +77,23 @@ export function useDraftForm<Values extends FieldValues, Result>(
   async function sendDraft(values: Values): Promise<void> {
     if (thinkTwice.promptIfNeeded(values)) return;
     try {
-      const result = await options.sendValues(values, storeDraft(form.getValues()).idempotencyKey);
+      const draft = storeDraft(form.getValues());
+      const result = await options.sendValues(
+        values,
+        draft.idempotencyKey,
+        baseValues.current as Partial<Values>,
+      );
       discardDraft();
       if (isMounted.current) options.onSent(result);
     } catch (error) {
       // The earlier text went through under the old key, so the changed text is a new draft.
       if (hasErrorCode(error, 'already_sent')) storeDraft(form.getValues(), platform.createUuid());
-      throw error;
+      if (!(error instanceof ApiError && error.savedValues)) throw error;
+      // The member now learns of the other edit, so the next save may replace it.
+      baseValues.current = { ...baseValues.current, ...error.savedValues };
+      // Refreshes `defaultValues`, so that discarding the draft shows the other edit.
+      void queryClient.invalidateQueries();
+      throw new EditConflictError(schema, error.savedValues);
     }
   }
 

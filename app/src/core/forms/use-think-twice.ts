@@ -1,4 +1,4 @@
-import { listPublicTextFields } from '@atobanashi/contract/core/fields';
+import { listTextFields } from '@atobanashi/contract/core/fields';
 import { findTextConcerns, type TextConcern } from '@atobanashi/contract/features/think-twice';
 import { useCallback, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -38,7 +38,7 @@ export function useThinkTwice(schema: AnyObjectSchema, defaultValues: FieldValue
   const confirmedConcerns = useRef(new Set<TextConcern>());
 
   function promptIfNeeded(values: FieldValues): boolean {
-    const newFindings = listPublicTextFields(schema)
+    const newFindings = listTextFields(schema, 'isPublicText')
       .filter((fieldName) => values[fieldName] !== defaultValues[fieldName])
       .flatMap((fieldName) =>
         findTextConcerns(values[fieldName] ?? '').map((concern) => ({ fieldName, concern })),

@@ -20,11 +20,11 @@ function toApiError(error: Error & Partial<FastifyError>): ApiError {
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, fields, contentId, retryAfterSeconds } = toApiError(error);
+  const { code, message, fields, contentId, savedValues, retryAfterSeconds } = toApiError(error);
   const status = STATUS_BY_ERROR_CODE[code];
   // The route pattern, because the URL may hold a search query or coordinates.
   if (status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
-  reply.code(status).send({ code, message, fields, contentId } satisfies ErrorBody);
+  reply.code(status).send({ code, message, fields, contentId, savedValues } satisfies ErrorBody);
 }

@@ -18,6 +18,7 @@ const ERROR_SCHEMA = {
     message: { type: 'string' },
     fields: { type: 'object', additionalProperties: { type: 'string', enum: FIELD_ERROR_CODES } },
     contentId: { type: 'string' },
+    savedValues: { type: 'object', additionalProperties: true },
   },
 };
 

@@ -1,4 +1,5 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
+import { assertNoEditConflict } from '@atobanashi/contract/core/patch';
 import type { LogAction } from '@atobanashi/contract/features/moderation';
 import {
   newsEndpoints as endpoints,
@@ -109,10 +110,11 @@ export function registerNewsRoutes(context: RouteContext): void {
     }),
   );
 
-  addRoute(endpoints.updateNews, ({ input, viewer }) =>
+  addRoute(endpoints.updateNews, ({ input: { expected, ...input }, viewer }) =>
     editNews(async (transaction) => {
       const { db, now } = transaction;
       const item = await loadNewsItem(db, input.id);
+      assertNoEditConflict(item, input, expected);
       if (hasSameFields(item, input)) return item;
 
       const row = await db

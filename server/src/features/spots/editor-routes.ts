@@ -1,8 +1,6 @@
-import {
-  spotEndpoints as endpoints,
-  type Spot,
-  type SpotCorrection,
-} from '@atobanashi/contract/features/spots';
+import type { InputOf } from '@atobanashi/contract/core/endpoint';
+import { assertNoEditConflict } from '@atobanashi/contract/core/patch';
+import { spotEndpoints as endpoints, type Spot } from '@atobanashi/contract/features/spots';
 import { notifyContentChanged } from '../../core/content/events';
 import { selectContentForUpdate } from '../../core/content/ownership';
 import { toTextColumns } from '../../core/content/rows';
@@ -54,11 +52,12 @@ async function logCorrection(
 async function correctSpot(
   transaction: Transaction,
   moderatorId: string,
-  { id, ...changes }: Partial<SpotCorrection> & { id: string },
+  { id, expected, ...changes }: InputOf<typeof endpoints.correctSpot>,
 ): Promise<Spot> {
   const { db } = transaction;
   await selectContentForUpdate(transaction).where('id', '=', id).execute();
   const previous = await getAnySpot(db, moderatorId, id);
+  assertNoEditConflict(previous, changes, expected);
   const spot = { ...previous, ...changes };
   await assertNoDuplicateSpot(transaction, spot);
   await logCorrection(transaction, moderatorId, previous, spot);

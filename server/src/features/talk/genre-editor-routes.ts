@@ -1,4 +1,5 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
+import { assertNoEditConflict } from '@atobanashi/contract/core/patch';
 import { MAX_GENRE_COUNT, talkEndpoints as endpoints } from '@atobanashi/contract/features/talk';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
@@ -29,10 +30,11 @@ export function registerGenreEditorRoutes(context: RouteContext): void {
     }),
   );
 
-  addRoute(endpoints.updateTalkGenre, ({ input, viewer }) =>
+  addRoute(endpoints.updateTalkGenre, ({ input: { expected, ...input }, viewer }) =>
     editLibrary(context, { moderatorId: viewer.id, targetType }, async (db, { genres }) => {
       const genre = genres.find(({ id }) => id === input.id);
       if (!genre) throw createNotFoundError();
+      assertNoEditConflict(genre, input, expected);
       const { id, name, nameEn, icon, order } = { ...genre, ...input };
       await db
         .updateTable(table)

@@ -1,4 +1,5 @@
 import { ApiError } from '@atobanashi/contract/core/errors';
+import { assertNoEditConflict } from '@atobanashi/contract/core/patch';
 import {
   getGenreTopics,
   MAX_TOPIC_COUNT,
@@ -32,10 +33,11 @@ export function registerTopicEditorRoutes(context: RouteContext): void {
     }),
   );
 
-  addRoute(endpoints.updateTalkTopic, ({ input, viewer }) =>
+  addRoute(endpoints.updateTalkTopic, ({ input: { expected, ...input }, viewer }) =>
     editLibrary(context, { moderatorId: viewer.id, targetType }, async (db, library) => {
       const topic = library.topics.find(({ id }) => id === input.id);
       if (!topic) throw createNotFoundError();
+      assertNoEditConflict(topic, input, expected);
       const { id, genreId, text, textEn } = { ...topic, ...input };
       await db
         .updateTable(table)

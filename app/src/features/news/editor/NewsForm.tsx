@@ -1,3 +1,4 @@
+import { createPatch } from '@atobanashi/contract/core/patch';
 import {
   HEADLINE_LIMIT,
   newsEndpoints,
@@ -33,7 +34,6 @@ export function NewsForm({ item }: { item?: EditableNewsItem }): ReactNode {
   const showToast = useToast();
   const { invalidateLists, confirmDiscard } = useNewsActions();
   const isPublished = item?.status === 'published';
-  const initialDate = formatDateInput(item ? new Date(item.publishedAt) : new Date());
 
   const draftForm = useDraftForm({
     draftKey: `news.${item?.id ?? 'new'}`,
@@ -44,16 +44,16 @@ export function NewsForm({ item }: { item?: EditableNewsItem }): ReactNode {
       summary: item?.summary ?? '',
       sourceName: item?.sourceName ?? '',
       url: item?.url ?? '',
-      publishedAt: initialDate,
+      publishedAt: formatDateInput(item ? new Date(item.publishedAt) : new Date()),
     },
-    async sendValues(values) {
+    async sendValues({ publishedAt: dateInput, ...fields }, _idempotencyKey, baseValues) {
       // An unchanged date is not sent, so the item keeps its time of day.
-      const changedDate =
-        values.publishedAt === initialDate ? undefined : parseDateInput(values.publishedAt);
-      const input = { ...values, publishedAt: changedDate?.toISOString() };
+      const publishedAt =
+        dateInput === baseValues.publishedAt ? undefined : parseDateInput(dateInput)?.toISOString();
+      const patch = createPatch<typeof fields>(baseValues, fields);
       const savedItem = item
-        ? await callApi(newsEndpoints.updateNews, { ...input, id: item.id })
-        : await callApi(newsEndpoints.createNews, input);
+        ? await callApi(newsEndpoints.updateNews, { ...patch, publishedAt, id: item.id })
+        : await callApi(newsEndpoints.createNews, { ...fields, publishedAt });
       invalidateLists();
       return savedItem;
     },

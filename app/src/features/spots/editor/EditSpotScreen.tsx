@@ -1,3 +1,4 @@
+import { createPatch } from '@atobanashi/contract/core/patch';
 import {
   spotCorrectionSchema,
   spotEndpoints,
@@ -48,8 +49,9 @@ function SpotEditor({ spot }: { spot: Spot }): ReactNode {
     draftKey: `spot.${spot.id}`,
     schema: spotCorrectionSchema,
     defaultValues: spotCorrectionSchema.cast(spot, { stripUnknown: true }),
-    async sendValues(values) {
-      await account.callApi(spotEndpoints.correctSpot, { id: spot.id, ...values });
+    async sendValues(values, _idempotencyKey, baseValues) {
+      const patch = createPatch(baseValues, values);
+      await account.callApi(spotEndpoints.correctSpot, { ...patch, id: spot.id });
       account.getStore(ModerationStore).refetchQueries();
     },
     onSent() {

@@ -1,3 +1,4 @@
+import { createPatch } from '@atobanashi/contract/core/patch';
 import {
   GENRE_ICONS,
   GENRE_NAME_EN_LIMIT,
@@ -53,11 +54,12 @@ function GenreForm({ genre }: { genre?: TalkGenre }): ReactNode {
       icon: genre?.icon ?? 'sparkles',
       position: genre?.order.toString() ?? '',
     },
-    sendValues({ position, ...fields }) {
-      const input = { ...fields, order: getChangedOrder(position, genre?.order) };
+    sendValues({ position, ...fields }, _idempotencyKey, baseValues) {
+      const order = getChangedOrder(position, baseValues.position);
+      const patch = createPatch<typeof fields>(baseValues, fields);
       return genre
-        ? editLibrary(talkEndpoints.updateTalkGenre, { ...input, id: genre.id })
-        : editLibrary(talkEndpoints.createTalkGenre, input);
+        ? editLibrary(talkEndpoints.updateTalkGenre, { ...patch, order, id: genre.id })
+        : editLibrary(talkEndpoints.createTalkGenre, { ...fields, order });
     },
     onSent: () => navigation.goBack(),
   });

@@ -1,3 +1,4 @@
+import { createPatch } from '@atobanashi/contract/core/patch';
 import {
   talkEndpoints,
   TOPIC_TEXT_EN_LIMIT,
@@ -42,11 +43,12 @@ function TopicForm({ genres, genreId, topic }: TopicFormProps): ReactNode {
       textEn: topic?.textEn ?? '',
       position: topic?.order.toString() ?? '',
     },
-    sendValues({ position, ...fields }) {
-      const input = { ...fields, order: getChangedOrder(position, topic?.order) };
+    sendValues({ position, ...fields }, _idempotencyKey, baseValues) {
+      const order = getChangedOrder(position, baseValues.position);
+      const patch = createPatch<typeof fields>(baseValues, fields);
       return topic
-        ? editLibrary(talkEndpoints.updateTalkTopic, { ...input, id: topic.id })
-        : editLibrary(talkEndpoints.createTalkTopic, input);
+        ? editLibrary(talkEndpoints.updateTalkTopic, { ...patch, order, id: topic.id })
+        : editLibrary(talkEndpoints.createTalkTopic, { ...fields, order });
     },
     onSent: () => navigation.goBack(),
   });

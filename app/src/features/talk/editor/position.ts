@@ -8,6 +8,6 @@ export const positionSchema = string()
   .matches(/^(0*[1-9]\d{0,3})?$/);
 
 /** Returns the `order` to send, or undefined if `position` is empty or unchanged. */
-export function getChangedOrder(position: string, savedOrder?: number): number | undefined {
-  return position === '' || Number(position) === savedOrder ? undefined : Number(position);
+export function getChangedOrder(position: string, basePosition?: string): number | undefined {
+  return position === '' || position === basePosition ? undefined : Number(position);
 }

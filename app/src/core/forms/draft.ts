@@ -1,0 +1,30 @@
+import type { FieldValueMap } from '@atobanashi/contract/core/patch';
+
+export interface Draft {
+  values: FieldValueMap;
+  /** The saved values that the edit started from. Absent in a draft of an earlier release. */
+  baseValues?: FieldValueMap;
+  /** Kept until the draft is sent, so that sending it again after a lost response creates nothing new. */
+  idempotencyKey: string;
+}
+
+function isSameValue(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Applies only the edited fields of `draft` to `savedValues`, which may be newer than the draft. */
+export function rebaseDraft(
+  draft: Draft | undefined,
+  savedValues: FieldValueMap,
+): Required<Pick<Draft, 'values' | 'baseValues'>> {
+  const values = { ...savedValues };
+  const baseValues = { ...savedValues };
+  const draftBaseValues = draft?.baseValues ?? savedValues;
+  for (const [name, value] of Object.entries(draft?.values ?? {})) {
+    if (isSameValue(value, draftBaseValues[name]) || isSameValue(value, savedValues[name]))
+      continue;
+    values[name] = value;
+    baseValues[name] = draftBaseValues[name];
+  }
+  return { values, baseValues };
+}
