@@ -49,3 +49,10 @@ test.each([
   expect(readInvalidConfig).toThrow(name);
   expect(readInvalidConfig).not.toThrow(value);
 });
+
+test.each([
+  [{ MAIL_FROM: 'あとばなし <hello@example.com>' }, 'hello@example.com'],
+  [{ MAIL_FROM: 'no-reply@example.com', CONTACT_EMAIL: 'help@example.com' }, 'help@example.com'],
+])('the contact address for %o is %s', (settings, expected) => {
+  expect(readConfig({ ...REQUIRED_SETTINGS, ...settings }).contactEmail).toBe(expected);
+});
