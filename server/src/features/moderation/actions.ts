@@ -6,9 +6,12 @@ import type { LockedContent } from '../../core/content/ownership';
 import { changeContentStatus } from '../../core/content/status';
 import type { Transaction } from '../../core/database/transaction';
 import { recordModerationAction } from '../../core/moderation/log';
+import { addFormerAuthors } from './former-authors';
 import { closeReports, summarizeOpenReports } from './open-reports';
 import { hideContent, lockTarget, type LockedTarget } from './targets';
 import { lockUser, resetAvatar, resetNickname, setSuspension } from './user-actions';
+
+const USER_ACTIONS: ModerationAction[] = ['suspend', 'unsuspend', 'resetNickname', 'resetAvatar'];
 
 interface ActionRequest extends LockedTarget {
   action: ModerationAction;
@@ -74,6 +77,17 @@ function getReportStatus({ action, content }: ActionRequest): 'dismissed' | 'act
   }
 }
 
+/** An action on the user also reaches a spot's former author, who is no longer told of the spot itself. */
+async function findAffectedUserId(
+  { db }: Transaction,
+  { content, affectedUserId }: LockedTarget,
+  action: ModerationAction,
+): Promise<string | null> {
+  if (!content || !USER_ACTIONS.includes(action)) return affectedUserId;
+  const [attributedContent = content] = await addFormerAuthors(db, [content]);
+  return attributedContent.author_id;
+}
+
 /** Applies `decision` under the target's row lock. A repeat changes nothing and is not logged. */
 export async function applyDecision(
   transaction: Transaction,
@@ -84,7 +98,8 @@ export async function applyDecision(
   const target = await lockTarget(transaction, decision);
   const { isAutoHidden, mostReportedReason } = await summarizeOpenReports(transaction, targetId);
   const reason = decision.reason ?? mostReportedReason;
-  const request = { ...target, action, moderatorId, reason, isAutoHidden };
+  const affectedUserId = await findAffectedUserId(transaction, target, action);
+  const request = { ...target, affectedUserId, action, moderatorId, reason, isAutoHidden };
 
   const hasChangedTarget = await changeTarget(transaction, request);
   const status = getReportStatus(request);

@@ -8,6 +8,7 @@ export function isReportOnModerator(moderatorId: string, alias = 'reports'): Raw
   const report = sql.table(alias);
   return sql`(coalesce(
     ${report}.user_id,
+    ${report}.former_author_id,
     (SELECT author_id FROM content AS reported WHERE reported.id = ${report}.content_id)
   ) IS NOT DISTINCT FROM ${moderatorId})`;
 }

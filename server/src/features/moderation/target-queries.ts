@@ -13,6 +13,7 @@ import type { DB, UserStatus } from '../../core/database/schema.generated';
 import { createNotFoundError } from '../../core/http/errors';
 import { CONTENT_TEXT } from '../../core/moderation/review-queue';
 import { AUTHOR_COLUMNS, toAuthor, type AuthorRow } from '../../core/users';
+import { addFormerAuthors } from './former-authors';
 
 /** The number of replies shown on each side of a target. */
 const NEIGHBOR_COUNT = 3;
@@ -71,7 +72,8 @@ export async function loadTargetSummaries(
   const rows = await Promise.all([
     selectContentTargets(db)
       .where((eb) => eb('content.id', '=', eb.fn.any(eb.val(contentIds))))
-      .execute(),
+      .execute()
+      .then((contentRows) => addFormerAuthors(db, contentRows)),
     selectUserTargets(db)
       .where((eb) => eb('users.id', '=', eb.fn.any(eb.val(userIds))))
       .execute(),
@@ -117,7 +119,8 @@ async function loadTargetWithThread(
     .where('content.id', '=', targetId)
     .where('content.kind', '=', targetType)
     .executeTakeFirstOrThrow(createNotFoundError);
-  return { summary: toTargetSummary(content), thread: await loadThread(db, content) };
+  const [attributedContent = content] = await addFormerAuthors(db, [content]);
+  return { summary: toTargetSummary(attributedContent), thread: await loadThread(db, content) };
 }
 
 export async function getTargetDetail(db: Database, key: TargetKey): Promise<TargetDetail> {

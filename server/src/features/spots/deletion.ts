@@ -2,8 +2,14 @@ import { notifyContentChanged } from '../../core/content/events';
 import { lockOwnContent, selectContentForUpdate } from '../../core/content/ownership';
 import { changeContentStatus } from '../../core/content/status';
 import type { Transaction } from '../../core/database/transaction';
+import { recordFormerAuthor } from '../moderation/former-authors';
 
-async function removeAttribution(transaction: Transaction, spotId: string): Promise<void> {
+async function removeAttribution(
+  transaction: Transaction,
+  spotId: string,
+  authorId: string,
+): Promise<void> {
+  await recordFormerAuthor(transaction.db, spotId, authorId);
   const changed = await transaction.db
     .updateTable('content')
     .set((eb) => ({
@@ -42,6 +48,6 @@ export async function deleteOwnSpot(
     .where('status', '<>', 'deleted')
     .limit(1)
     .executeTakeFirst();
-  if (otherComment) await removeAttribution(transaction, spotId);
+  if (otherComment) await removeAttribution(transaction, spotId, authorId);
   else await changeContentStatus(transaction, spot, 'deleted');
 }
