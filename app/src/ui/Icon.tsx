@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { layoutStyles } from './Layout';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
@@ -20,7 +21,7 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactNode {
   const colors = useColors();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={layoutStyles.unstacked}>
       <Glyph
         size={size}
         color={colors[color]}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useColors } from './theme';
 import { SPACE } from './tokens';
 
@@ -38,6 +38,9 @@ export const layoutStyles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1 },
   shrinkable: { flexShrink: 1 },
+  // react-native-web makes each view a stacking context, and a tap hit-tests every one on the page.
+  // This suits a frequent view that has no absolutely positioned child and overlaps no sibling.
+  unstacked: { ...Platform.select<object>({ web: { position: 'static', zIndex: 'auto' } }) },
   pageMargins: { paddingHorizontal: SPACE.page },
   divider: { height: 1, marginHorizontal: SPACE.page },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { RADIUS, SPACE } from './tokens';
@@ -25,12 +25,15 @@ interface TagProps {
 export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
   const { ground, ink } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.tag, { backgroundColor: useColors()[ground] }]}>
+    <Row
+      gap="xs"
+      style={[styles.tag, layoutStyles.unstacked, { backgroundColor: useColors()[ground] }]}
+    >
       {icon && <Icon icon={icon} size={14} color={ink} />}
       <Text
         variant="caption"
         color={ink}
-        style={[styles.label, tone !== 'neutral' && styles.emphasized]}
+        style={[styles.label, layoutStyles.unstacked, tone !== 'neutral' && styles.emphasized]}
       >
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -33,6 +34,12 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    // Otherwise a browser moves the text selection on each tap, and a double tap selects the label.
+    ...Platform.select<object>({ web: { userSelect: 'none' } }),
+  },
   pressed: { opacity: 0.6 },
 });

@@ -11,6 +11,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAccount, useApp } from '../../core/context';
 import { CountButton } from '../../ui/content/CountButton';
 import { describeError } from '../../ui/error-messages';
@@ -29,32 +30,36 @@ interface ReactionButtonsProps {
   showsLabels?: boolean;
 }
 
-export const ReactionButtons = observer(function ReactionButtons({
+export function ReactionButtons(props: ReactionButtonsProps): ReactNode {
+  return REACTION_KINDS.map((kind) => <ReactionButton key={kind} kind={kind} {...props} />);
+}
+
+const ReactionButton = observer(function ReactionButton({
   experience,
+  kind,
   showsLabels,
-}: ReactionButtonsProps): ReactNode {
+}: ReactionButtonsProps & { kind: ReactionKind }): ReactNode {
   const { t } = useLingui();
   const { platform } = useApp();
   const account = useAccount();
   const showToast = useToast();
   const reactions = account.getStore(ReactionStore);
 
-  function toggleReaction(kind: ReactionKind): void {
+  const toggleReaction = useLatestCallback(() => {
     platform.playSelectionFeedback();
     reactions
       .toggleReaction(experience, kind)
       .catch((error: unknown) => showToast(t(describeError(error))));
-  }
+  });
 
-  return REACTION_KINDS.map((kind) => (
+  return (
     <CountButton
-      key={kind}
       {...reactions.getReaction(experience, kind)}
       icon={REACTIONS[kind].icon}
       label={t(REACTIONS[kind].label)}
       showsLabel={showsLabels}
       isDisabled={!account.canWrite || experience.status !== 'visible'}
-      onPress={() => toggleReaction(kind)}
+      onPress={toggleReaction}
     />
-  ));
+  );
 });

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
-import { Row } from '../Layout';
+import { layoutStyles, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -17,8 +17,8 @@ interface CountButtonProps {
   showsLabel?: boolean;
 }
 
-/** An icon with a count, such as a reaction. */
-export function CountButton({
+/** An icon with a count, such as a reaction. Memoized, so that a tap renders only its own button. */
+export const CountButton = memo(function CountButton({
   icon,
   label,
   count,
@@ -35,16 +35,20 @@ export function CountButton({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={onPress}
-      style={showsLabel && styles.labelled}
+      style={[layoutStyles.unstacked, showsLabel && styles.labelled]}
     >
-      <Row gap="xs">
+      <Row gap="xs" style={layoutStyles.unstacked}>
         <Icon
           icon={icon}
           size={showsLabel ? 24 : 20}
           color={color}
           fill={isOn ? 'illustration' : undefined}
         />
-        <Text variant={showsLabel ? 'label' : 'caption'} color={color} style={styles.count}>
+        <Text
+          variant={showsLabel ? 'label' : 'caption'}
+          color={color}
+          style={[styles.count, layoutStyles.unstacked]}
+        >
           {count}
         </Text>
       </Row>
@@ -55,7 +59,7 @@ export function CountButton({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   labelled: { flexGrow: 1, alignItems: 'center', gap: 2, minHeight: 64 },
