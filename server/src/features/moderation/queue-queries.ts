@@ -57,8 +57,7 @@ export async function listQueue(
   const items = rows.map((row): QueueItem => {
     const summary = summariesById.get(row.target_id);
     if (!summary) throw new Error(`review_queue row ${row.id} has no target`);
-    return {
-      ...summary,
+    return Object.assign(summary, {
       id: row.id,
       isAutoHidden: row.is_auto_hidden,
       openedAt: row.opened_at.toISOString(),
@@ -69,7 +68,7 @@ export async function listQueue(
       // A note could identify the reporter to the author.
       notes: summary.user?.id === moderatorId ? [] : row.notes,
       reportedText: row.reported_text,
-    };
+    });
   });
   return { items, nextCursor };
 }

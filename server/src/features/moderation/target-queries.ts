@@ -48,7 +48,7 @@ function selectUserTargets(
 }
 
 function toReviewedContent(row: ContentTargetRow): ReviewedContent {
-  return { ...toContent(row), kind: row.kind, text: row.text };
+  return Object.assign(toContent(row), { kind: row.kind, text: row.text });
 }
 
 function toTargetSummary(row: ContentTargetRow | (UserTargetRow & { id: string })): TargetSummary {
