@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type pg from 'pg';
 import { createDatabaseIfMissing, getSiblingDatabaseUrl } from '../../dev/databases';
 import { getConnectionOptions, withConnection } from '../../src/core/database/connection';
 
@@ -20,10 +21,45 @@ export async function queryDatabase(databaseUrl: string, text: string, values?: 
   return result.rows;
 }
 
-/** Deletes every account, and every row that refers to one. */
-export async function deleteMemberData(databaseUrl: string) {
-  await queryDatabase(
-    databaseUrl,
-    'TRUNCATE accounts, avatars, users, sign_in_codes, quota_usages, retained_suspensions, facet_bitmaps, facet_combinations, recount_queue, counted_experiences, app_totals CASCADE',
-  );
+/** The tables that hold nothing about members. */
+const RETAINED_TABLES = [
+  'migrations',
+  'talk_genres',
+  'talk_topics',
+  'talk_revision',
+  'news_items',
+  'known_articles',
+  'feed_validators',
+];
+
+/** Locks all tables or none, so it cannot deadlock with a transaction that the server has open. */
+async function lockTables(client: pg.Client, tableNames: string[]) {
+  await client.query(`
+    DO $$ BEGIN
+      LOOP
+        BEGIN
+          LOCK ${tableNames.join()} IN EXCLUSIVE MODE NOWAIT;
+          RETURN;
+        EXCEPTION WHEN lock_not_available THEN
+          PERFORM pg_sleep(0.01);
+        END;
+      END LOOP;
+    END $$`);
+}
+
+/** Empties every table but `RETAINED_TABLES`. TRUNCATE would take ten times as long on so few rows. */
+export function deleteMemberData(databaseUrl: string) {
+  return withConnection(getConnectionOptions(databaseUrl), async (client) => {
+    const { rows } = await client.query<{ tablename: string }>(
+      "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)",
+      [RETAINED_TABLES],
+    );
+    const tableNames = rows.map(({ tablename }) => tablename);
+    const deletions = tableNames.map((name) => `deleted_${name} AS (DELETE FROM ${name})`);
+    await client.query('BEGIN');
+    await lockTables(client, tableNames);
+    // Foreign keys are checked at the end of a statement, so one statement needs no table order.
+    await client.query(`WITH ${deletions.join()} SELECT`);
+    await client.query('COMMIT');
+  });
 }
