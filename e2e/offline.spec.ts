@@ -24,6 +24,17 @@ test('acceptance check 12: a cold start offline shows the cached Home, with post
   await expect(app.getControl('button', 'Share an experience')).toBeDisabled();
 });
 
+test('a form that goes offline says that its draft is kept', async ({ app }) => {
+  await app.pressButton('Share an experience');
+  await app.fillField('Impressions', 'トンネルの中で書きました');
+
+  await app.setOffline(true);
+
+  await expect(
+    app.getMessage('Your draft is saved on this device. Send it once you are back online.'),
+  ).toBeInViewport();
+});
+
 test('a reply that is written offline can be sent once the connection returns', async ({ app }) => {
   await app.entries.getByText(EXPERIENCE_INPUT.body).click();
   await app.setOffline(true);

@@ -2,10 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useAccount } from '../../core/context';
+import { useAccount, useApp } from '../../core/context';
 import type { DraftForm } from '../../core/forms/use-draft-form';
 import { useRootNavigation } from '../../core/navigation';
 import { Button } from '../Button';
@@ -37,6 +38,7 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
 }: PostFormScreenProps<Values>): ReactNode {
   const { t } = useLingui();
   const { canWrite } = useAccount();
+  const { isOnline } = useApp().connectivity;
   const { openSheet } = useSheet();
   const navigation = useRootNavigation();
   const { errors } = useFormState({ control: draftForm.form.control });
@@ -76,7 +78,14 @@ export const PostFormScreen = observer(function PostFormScreen<Values extends Fi
           {invalidFields !== '' && (
             <Notice isError icon={CircleAlert} message={t`Check: ${invalidFields}`} />
           )}
-          <SaveError error={draftForm.saveError} />
+          {isOnline || !draftForm.hasDraft ? (
+            <SaveError error={draftForm.saveError} />
+          ) : (
+            <Notice
+              icon={WifiOff}
+              message={t`Your draft is saved on this device. Send it once you are back online.`}
+            />
+          )}
           <Button
             label={submitLabel}
             isBusy={draftForm.isSaving}
