@@ -56,6 +56,19 @@ test("a new report raises the badge on a moderator's My page tab", async ({ app,
   await expect(app.page.getByRole('tab', { name: app.translate('My page') })).toContainText('1');
 });
 
+test("one tap adds a member's other rows to the selection", async ({ app, server }) => {
+  const [spammer, reporter] = await Promise.all([createMember(server), createMember(server)]);
+  for (const author of [spammer, await createMember(server), spammer, spammer])
+    await sendReport(reporter, await postExperience(author));
+  await app.openAs(await createModerator(server), '/app/moderation');
+  await app.entries.first().getByRole('checkbox').click();
+
+  await app.pressButton('Add {sameMemberCount} by the same member', { sameMemberCount: 2 });
+
+  await expect(app.entries.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await expect(app.entries.nth(1).getByRole('checkbox')).not.toBeChecked();
+});
+
 test('three taps clear 200 queued targets', async ({ app, server }) => {
   const moderator = await createModerator(server);
   const post = await postExperience(moderator);

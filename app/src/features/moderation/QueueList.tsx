@@ -3,9 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { usePagedQuery } from '../../core/data/use-paged-query';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Checkbox } from '../../ui/form/Checkbox';
-import { Column } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { PagedList } from '../../ui/list/PagedList';
 import { ConfirmSheet } from '../../ui/sheet/ConfirmSheet';
 import { useSheet } from '../../ui/sheet/SheetProvider';
@@ -26,6 +27,10 @@ export function QueueList(): ReactNode {
   const items = query.items ?? [];
   const loadedCount = items.length;
   const selectedItems = items.filter((item) => selectedIds.has(item.id));
+  const selectedUserIds = new Set(selectedItems.map((item) => item.user?.id));
+  const sameMemberItems = items.filter(
+    (item) => item.user && selectedUserIds.has(item.user.id) && !selectedIds.has(item.id),
+  );
 
   function toggleSelection(id: string): void {
     const ids = new Set(selectedIds);
@@ -63,19 +68,47 @@ export function QueueList(): ReactNode {
           />
         }
       />
-      {selectedItems.length > 0 && <BulkActionBar items={selectedItems} />}
+      {selectedItems.length > 0 && (
+        <BulkActionBar
+          items={selectedItems}
+          sameMemberCount={sameMemberItems.length}
+          onSelectSameMember={() =>
+            setSelectedIds(new Set([...selectedIds, ...sameMemberItems.map((item) => item.id)]))
+          }
+        />
+      )}
     </>
   );
 }
 
-function BulkActionBar({ items }: { items: QueueItem[] }): ReactNode {
+interface BulkActionBarProps {
+  items: QueueItem[];
+  /** The number of loaded, unselected rows that concern a member of the selection. */
+  sameMemberCount: number;
+  onSelectSameMember(): void;
+}
+
+function BulkActionBar({
+  items,
+  sameMemberCount,
+  onSelectSameMember,
+}: BulkActionBarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const { openSheet } = useSheet();
   const selectedCount = items.length;
   return (
     <Column role="toolbar" gap="sm" style={styles.bulkBar}>
-      <Text variant="label">{t`${selectedCount} selected`}</Text>
+      <Row isWrapping style={styles.summary}>
+        <Text variant="label">{t`${selectedCount} selected`}</Text>
+        {sameMemberCount > 0 && (
+          <Button
+            variant="plain"
+            label={t`Add ${sameMemberCount} by the same member`}
+            onPress={onSelectSameMember}
+          />
+        )}
+      </Row>
       <ActionButtons>
         <ActionButton
           label={t`Dismiss`}
@@ -111,6 +144,7 @@ function DismissSheet({ items }: { items: QueueItem[] }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   selectAll: { paddingHorizontal: SPACE.page, backgroundColor: colors.surfaceMuted },
+  summary: { justifyContent: 'space-between' },
   bulkBar: {
     paddingHorizontal: SPACE.page,
     paddingVertical: SPACE.md,
