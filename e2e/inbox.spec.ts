@@ -29,7 +29,30 @@ test('a reply raises the badge live, and its row opens the post', async ({ app }
   await app.pressButton(UNREAD_LABEL, { badge: 1 });
   await app.getEntry(REPLY_BODY).click();
 
-  await expect(app.page).toHaveURL(new RegExp(`/app/experiences/${postId}$`));
+  await expect(app.page).toHaveURL(new RegExp(`/app/experiences/${postId}\\b`));
+});
+
+test('a reply on a later page of its thread is shown beneath the post', async ({ app }) => {
+  await Promise.all(Array.from({ length: 25 }, () => postReply(reader, postId)));
+  await postReply(reader, postId, REPLY_BODY);
+  await app.openAs(author, '/app/inbox');
+
+  await app.getEntry(REPLY_BODY).click();
+
+  await expect(app.getMessage('From your inbox')).toBeVisible();
+  await expect(app.getEntry(REPLY_BODY).first()).toBeInViewport();
+});
+
+test('a row that was opened is no longer unread after Back', async ({ app }) => {
+  await setLike(reader, postId, true);
+  await postReply(reader, postId, REPLY_BODY);
+  await app.openAs(author, '/app/inbox');
+  await app.getEntry(REPLY_BODY).click();
+  await app.getControl('heading', 'Experience').waitFor();
+
+  await app.pressButton('Back');
+
+  await expect(app.getControl('img', 'Unread')).toHaveCount(1);
 });
 
 test('opening the inbox clears the badge on every device', async ({ app, createApp }) => {

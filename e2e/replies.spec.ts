@@ -164,3 +164,23 @@ test('a member deletes their reply', async ({ app }) => {
   await expect(getReplyHeading(app, 0)).toBeVisible();
   await expect(app.getEntry(REPLY_BODY)).toBeHidden();
 });
+
+test('a sent reply scrolls into view beneath long replies', async ({ app }) => {
+  await Promise.all(Array.from({ length: 19 }, () => postReply(author, id, 'あ'.repeat(400))));
+  await openThread(app);
+  await app.entries.nth(1).waitFor();
+
+  await sendReply(app, REPLY_BODY);
+
+  await expect(app.getEntry(REPLY_BODY)).toBeInViewport();
+});
+
+test('a reply that lies beyond the loaded pages is confirmed', async ({ app }) => {
+  await Promise.all(Array.from({ length: 45 }, () => postReply(author, id)));
+  await openThread(app);
+  await app.entries.nth(1).waitFor();
+
+  await sendReply(app, REPLY_BODY);
+
+  await expect(app.toast).toHaveText(app.translate('Sent. It is at the end of the thread.'));
+});

@@ -96,6 +96,7 @@ const CONTENT_READS: Partial<Record<EndpointName, ContentRead>> = {
     getInput: ({ post }) => ({ parentId: post.id }),
     holdsText: matchReaders(REPLIES),
   },
+  getReply: { getInput: ({ subject }) => ({ id: subject.id }), holdsText: matchReaders(REPLIES) },
   listMyReplies: {
     // Each reply quotes its post.
     holdsText: (testCase) =>

@@ -21,10 +21,10 @@ export type RootParamList = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   FilteredFeed: FeedFilters | undefined;
-  Experience: { id: string };
+  Experience: { id: string; replyId?: string };
   NewExperience: undefined;
   EditExperience: { id: string };
-  Question: { id: string };
+  Question: { id: string; replyId?: string };
   NewQuestion: undefined;
   EditQuestion: { id: string };
   Search: undefined;

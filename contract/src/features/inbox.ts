@@ -36,6 +36,8 @@ const inboxEntrySchema = object({
   /** The post that the entry opens. */
   postId: serialIdSchema,
   postKind: string().oneOf(CONTENT_KINDS),
+  /** Set if the entry concerns a reply to that post. */
+  replyId: serialIdSchema,
   /** Who replied or answered. Null for a deleted user, and for every other kind. */
   author: authorSchema.nullable().defined(),
   /** Other members' reactions to the post. Only for the kind `reaction`. */

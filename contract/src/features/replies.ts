@@ -42,6 +42,14 @@ export const replyEndpoints = {
     input: pageInputSchema,
     response: replyPageSchema,
   }),
+  getReply: defineEndpoint({
+    method: 'GET',
+    path: '/replies/:id',
+    summary: 'Get a reply',
+    access: 'member',
+    input: contentIdInputSchema,
+    response: replySchema,
+  }),
   createReply: defineEndpoint({
     method: 'POST',
     path: '/replies',

@@ -6,7 +6,6 @@ import type { ScreenProps } from '../../core/navigation';
 import { Entry } from '../../ui/content/Entry';
 import { PostPlaceholder } from '../../ui/content/PostPlaceholder';
 import { Row } from '../../ui/Layout';
-import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { ThreadScreen } from '../replies/ThreadScreen';
 import { PostByline } from '../content/PostByline';
@@ -28,21 +27,20 @@ export const ExperienceScreen = observer(function ExperienceScreen({
       key={experience.id}
       title={t`Experience`}
       post={experience}
+      repliesHeading={t`Replies (${replyCount})`}
+      linkedReplyId={route.params.replyId}
       composerLabel={t`Write a reply`}
       emptyMessage={t`No replies yet. A few kind words go a long way.`}
       header={
-        <>
-          <Entry>
-            <PostByline post={experience} onDeleted={navigation.goBack} />
-            <ExperienceFacts experience={experience} />
-            <Text selectable>{experience.body ?? experience.excerpt}</Text>
-            {experience.troubleTags.includes('scam') && <DateSafetyLink />}
-            <Row isWrapping>
-              <ReactionButtons experience={experience} showsLabels />
-            </Row>
-          </Entry>
-          <SectionHeading title={t`Replies (${replyCount})`} />
-        </>
+        <Entry>
+          <PostByline post={experience} onDeleted={navigation.goBack} />
+          <ExperienceFacts experience={experience} />
+          <Text selectable>{experience.body ?? experience.excerpt}</Text>
+          {experience.troubleTags.includes('scam') && <DateSafetyLink />}
+          <Row isWrapping>
+            <ReactionButtons experience={experience} showsLabels />
+          </Row>
+        </Entry>
       }
     />
   );

@@ -19,7 +19,13 @@ import { getEntryPresentation } from './entry-presentation';
 
 const AVATAR_SIZE = 38;
 
-export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }): ReactNode {
+interface InboxRowProps {
+  entry: InboxEntry;
+  isNew: boolean;
+  onOpen(): void;
+}
+
+export function InboxRow({ entry, isNew, onOpen }: InboxRowProps): ReactNode {
   const { t } = useLingui();
   const relativeTime = useRelativeTime(entry.createdAt);
   const styles = useStyles();
@@ -29,8 +35,9 @@ export function InboxRow({ entry, isNew }: { entry: InboxEntry; isNew: boolean }
   const reason = entry.reason && t(REASON_LABELS[entry.reason]);
 
   function openTarget(): void {
+    onOpen();
     if (screen) navigation.navigate(screen);
-    else if (entry.postKind && entry.postId) openPost(entry.postKind, entry.postId);
+    else if (entry.postKind && entry.postId) openPost(entry.postKind, entry.postId, entry.replyId);
   }
 
   return (

@@ -2,7 +2,7 @@ import { inboxEndpoints } from '@atobanashi/contract/features/inbox';
 import { useLingui } from '@lingui/react/macro';
 import Bell from 'lucide-react-native/icons/bell';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { usePagedQuery } from '../../core/data/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/list/PagedList';
@@ -15,11 +15,18 @@ export const InboxScreen = observer(function InboxScreen(): ReactNode {
   const { t } = useLingui();
   const query = usePagedQuery(inboxEndpoints.listInbox, {});
   const highlightedIds = useReadState(query.items);
+  const [openedIds, setOpenedIds] = useState<string[]>([]);
   return (
     <Screen title={t`Inbox`}>
       <PagedList
         query={query}
-        renderItem={(entry) => <InboxRow entry={entry} isNew={highlightedIds.includes(entry.id)} />}
+        renderItem={(entry) => (
+          <InboxRow
+            entry={entry}
+            isNew={highlightedIds.includes(entry.id) && !openedIds.includes(entry.id)}
+            onOpen={() => setOpenedIds([...openedIds, entry.id])}
+          />
+        )}
         emptyState={
           <EmptyState
             icon={Bell}

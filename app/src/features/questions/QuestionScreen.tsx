@@ -5,7 +5,6 @@ import { usePost } from '../../core/data/use-content';
 import type { ScreenProps } from '../../core/navigation';
 import { Entry } from '../../ui/content/Entry';
 import { PostPlaceholder } from '../../ui/content/PostPlaceholder';
-import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { PostByline } from '../content/PostByline';
 import { ThreadScreen } from '../replies/ThreadScreen';
@@ -27,23 +26,22 @@ export const QuestionScreen = observer(function QuestionScreen({
       key={question.id}
       title={t`Question`}
       post={question}
+      repliesHeading={t`Answers (${answerCount})`}
+      linkedReplyId={route.params.replyId}
       composerLabel={t`Write an answer`}
       emptyMessage={t`No answers yet. Advice and similar experiences are both welcome.`}
       pinnedReplyId={question.helpfulReplyId}
       renderReply={(id) => <AnswerCard id={id} question={question} />}
       header={
-        <>
-          <Entry>
-            <PostByline post={question} onDeleted={navigation.goBack} />
-            <QuestionTags question={question} />
-            <Text selectable role="heading" aria-level={2} variant="heading">
-              {question.title}
-            </Text>
-            {body !== '' && <Text selectable>{body}</Text>}
-            {question.category === 'safety' && <DateSafetyLink />}
-          </Entry>
-          <SectionHeading title={t`Answers (${answerCount})`} />
-        </>
+        <Entry>
+          <PostByline post={question} onDeleted={navigation.goBack} />
+          <QuestionTags question={question} />
+          <Text selectable role="heading" aria-level={2} variant="heading">
+            {question.title}
+          </Text>
+          {body !== '' && <Text selectable>{body}</Text>}
+          {question.category === 'safety' && <DateSafetyLink />}
+        </Entry>
       }
     />
   );

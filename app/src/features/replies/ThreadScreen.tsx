@@ -1,9 +1,10 @@
 import type { Post } from '@atobanashi/contract/core/content';
 import { replyEndpoints, type Reply } from '@atobanashi/contract/features/replies';
+import { useLingui } from '@lingui/react/macro';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
+import { View } from 'react-native';
 import { useAccount } from '../../core/context';
 import { refetchPost } from '../../core/data/content-events';
 import { getQueryKey } from '../../core/data/query-client';
@@ -11,18 +12,28 @@ import { useContentIds } from '../../core/data/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/list/PagedList';
 import { Screen } from '../../ui/Screen';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { useToast } from '../../ui/Toast';
+import { LinkedReply } from './LinkedReply';
 import { ReplyCard } from './ReplyCard';
 import { ReplyComposer } from './ReplyComposer';
+import { useScrollToEnd } from './use-scroll-to-end';
+
+/** In a thread no longer than this, a linked reply is easy to find in its own place. */
+const SHORT_THREAD_REPLY_COUNT = 3;
 
 interface ThreadScreenProps {
   title: string;
   post: Post;
   /** The post in full, above its replies. */
   header: ReactElement;
+  repliesHeading: string;
   composerLabel: string;
   emptyMessage: string;
   /** Listed first, whichever page it lies on. */
   pinnedReplyId?: string | null;
+  /** Repeated above the replies of a long thread. */
+  linkedReplyId?: string;
   renderReply?(id: string): ReactElement;
 }
 
@@ -31,16 +42,19 @@ export const ThreadScreen = observer(function ThreadScreen({
   title,
   post,
   header,
+  repliesHeading,
   composerLabel,
   emptyMessage,
   pinnedReplyId,
+  linkedReplyId,
   renderReply = (id) => <ReplyCard id={id} />,
 }: ThreadScreenProps): ReactNode {
   const { id: parentId, replyVersion } = post;
+  const { t } = useLingui();
+  const showToast = useToast();
   const account = useAccount();
   const { entities, queryClient } = account;
-  const listRef = useRef<FlatList<string>>(null);
-  const shouldScrollToEnd = useRef(false);
+  const { listRef, startScrolling, markLastRowMounted, onContentSizeChange } = useScrollToEnd();
   const query = useContentIds(replyEndpoints.listReplies, { parentId });
   // The member's new replies show at once, even if they lie on a page that has not been loaded.
   const [sentIds, setSentIds] = useState<string[]>([]);
@@ -61,15 +75,22 @@ export const ThreadScreen = observer(function ThreadScreen({
   }, [queryClient, parentId, replyVersion]);
 
   function showSentReply(reply: Reply): void {
-    shouldScrollToEnd.current = true;
     setSentIds((ids) => [...ids, reply.id]);
+    // Scrolling to the end would load the next page, which pushes the reply out of view again.
+    if (query.hasNextPage) showToast(t`Sent. It is at the end of the thread.`);
+    else startScrolling();
   }
 
-  function scrollToSentReply(_width: number, height: number): void {
-    if (shouldScrollToEnd.current)
-      listRef.current?.scrollToOffset({ offset: height, animated: false });
-    shouldScrollToEnd.current = false;
+  function renderRow(id: string): ReactElement {
+    return (
+      <View ref={id === sentIds.at(-1) ? markLastRowMounted : undefined}>{renderReply(id)}</View>
+    );
   }
+
+  const showsLinkedReply =
+    linkedReplyId !== undefined &&
+    linkedReplyId !== pinnedReplyId &&
+    post.replyCount > SHORT_THREAD_REPLY_COUNT;
 
   return (
     <Screen
@@ -83,11 +104,19 @@ export const ThreadScreen = observer(function ThreadScreen({
       <PagedList
         listRef={listRef}
         query={{ ...query, items }}
-        header={header}
-        renderItem={renderReply}
+        header={
+          <>
+            {header}
+            {showsLinkedReply && (
+              <LinkedReply id={linkedReplyId} parentId={parentId} renderReply={renderReply} />
+            )}
+            <SectionHeading title={repliesHeading} />
+          </>
+        }
+        renderItem={renderRow}
         emptyState={<EmptyState icon={MessageCircle} message={emptyMessage} />}
         onRefresh={() => refetchPost(account, parentId)}
-        onContentSizeChange={scrollToSentReply}
+        onContentSizeChange={onContentSizeChange}
       />
     </Screen>
   );

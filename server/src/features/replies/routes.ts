@@ -44,6 +44,14 @@ export function registerReplyRoutes(context: RouteContext): void {
     });
   });
 
+  addRoute(endpoints.getReply, async ({ input, viewer }) =>
+    toReply(
+      await selectReplies(db, viewer.id)
+        .where('content.id', '=', input.id)
+        .executeTakeFirstOrThrow(createNotFoundError),
+    ),
+  );
+
   addRoute(endpoints.createReply, async (call) => {
     const { parentId, body } = call.input;
     const { content, parentKind } = await createChild(context, call, {
