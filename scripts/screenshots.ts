@@ -1,6 +1,7 @@
 // Usage: npm run screenshots [-- --all [PATTERN]]
-// Writes the README's images to docs/screenshots/. With --all, writes every scene in every variant
-// to screenshots/ instead, or only those whose name (such as ja-320-dark/home) matches PATTERN.
+// Writes the README's images to docs/screenshots/. With --all, writes every scene and state in every
+// variant to screenshots/ instead, or only those whose name (such as ja-320-dark/home)
+// matches PATTERN.
 import { mkdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
@@ -8,12 +9,20 @@ import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { openScene, setTheme } from '../e2e/scenes/open-scene';
 import { createSceneData, type SceneData } from '../e2e/scenes/scene-data';
-import { SCENES } from '../e2e/scenes/scenes';
+import { SCENES, type Scenes } from '../e2e/scenes/scenes';
+import { STATE_SCENES } from '../e2e/scenes/state-scenes';
 import { AppDriver } from '../e2e/support/app-driver';
 import { isolateNetwork } from '../e2e/support/network';
 import { createTranslate } from '../e2e/support/translate';
 import { startProductionStack } from '../server/test/support/server-process';
 import { findChromium } from './find-chromium';
+
+const ALL_SCENES: Scenes = {
+  ...SCENES,
+  ...Object.fromEntries(
+    Object.entries(STATE_SCENES).map(([name, scene]) => [`states/${name}`, scene]),
+  ),
+};
 
 const PHONE = { width: 390, height: 844 };
 const LOCALES = ['ja', 'en'];
@@ -55,8 +64,8 @@ async function createSceneApp(
   sceneName: string,
   locale: string,
 ): Promise<AppDriver> {
-  const scene = SCENES[sceneName];
-  if (!scene) throw new Error(`SCENES has no entry "${sceneName}"`);
+  const scene = ALL_SCENES[sceneName];
+  if (!scene) throw new Error(`ALL_SCENES has no entry "${sceneName}"`);
   const context = await browser.newContext({
     locale,
     viewport: PHONE,
@@ -118,7 +127,7 @@ async function writeVariants(data: SceneData, sceneName: string, locale: string)
 }
 
 async function writeMatrix(data: SceneData): Promise<void> {
-  const queue = Object.keys(SCENES).flatMap((sceneName) =>
+  const queue = Object.keys(ALL_SCENES).flatMap((sceneName) =>
     LOCALES.map((locale) => ({ sceneName, locale })),
   );
 

@@ -1,35 +1,38 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from '../support/app-driver';
 import type { SceneData } from './scene-data';
-import type { Scene } from './scenes';
+import type { ApiStub, Scene } from './scenes';
 
 const BACKGROUND_COLORS = { light: 'rgb(251, 247, 241)', dark: 'rgb(22, 19, 18)' };
 
+/** Replaces each `:name` in `path` with that entry of `ids`. */
+function resolvePath(path: string, { ids }: SceneData) {
+  return path.replaceAll(/:(\w+)/g, (_, name: keyof typeof ids) => `${ids[name]}`);
+}
+
+async function stubApi({ page }: AppDriver, { path, response }: ApiStub, data: SceneData) {
+  await page.route(
+    (url) => url.pathname === resolvePath(path, data),
+    async (route) => {
+      if (response !== 'pending') await route.fulfill(response);
+    },
+  );
+}
+
 /** Opens `scene` in a new browser context, and resolves once it has loaded. */
 export async function openScene(app: AppDriver, scene: Scene, data: SceneData) {
-  const { viewer = 'member', steps = [], pendingPath, failingPath } = scene;
+  const { viewer = 'member', steps = [], stub } = scene;
+  const skeleton = app.screen.getByRole('progressbar').first();
 
   async function waitUntilLoaded() {
     await app.screen.waitFor();
-    const skeleton = app.screen.getByRole('progressbar').first();
-    if (pendingPath) return skeleton.waitFor();
+    if (stub?.response === 'pending') return;
     // A list with more pages keeps a skeleton beneath its entries.
     await Promise.any([skeleton.waitFor({ state: 'hidden' }), app.entries.nth(5).waitFor()]);
   }
 
-  await app.page.route(
-    (url) => url.pathname === pendingPath,
-    () => {},
-  );
-  await app.page.route(
-    (url) => url.pathname === failingPath,
-    (route) => route.fulfill({ status: 500 }),
-  );
-
-  const path = scene.path.replace(
-    /:(\w+)/,
-    (_, name: keyof SceneData['ids']) => `${data.ids[name]}`,
-  );
+  if (stub) await stubApi(app, stub, data);
+  const path = resolvePath(scene.path, data);
   await (viewer === 'guest' ? app.openPath(path) : app.openAs(data.viewers[viewer], path));
   await waitUntilLoaded();
   for (const step of steps) {

@@ -1,6 +1,6 @@
 import { PAGE_NAMES } from '@atobanashi/contract/features/pages';
 import { ABUSIVE_TEXT } from '../../server/test/support/moderation';
-import type { SceneData } from './scene-data';
+import { LONG_SPOT_NAME_PREFIX, type SceneData } from './scene-data';
 import {
   fillField,
   goOffline,
@@ -9,9 +9,19 @@ import {
   selectTab,
   signInAsNewUser,
   waitForMessage,
+  waitForPin,
+  waitForSkeleton,
   waitForText,
   type Step,
 } from './steps';
+
+/** Replaces the server's response to one API path. */
+export interface ApiStub {
+  /** `:name` stands for that entry of `SceneData.ids`. */
+  path: string;
+  /** `pending` never responds. */
+  response: 'pending' | { status?: number; json?: object };
+}
 
 export interface Scene {
   /** `:name` stands for that entry of `SceneData.ids`. */
@@ -20,13 +30,10 @@ export interface Scene {
   viewer?: keyof SceneData['viewers'] | 'guest';
   /** They must change nothing on the server that another scene needs. */
   steps?: Step[];
-  /** An API path that never answers. */
-  pendingPath?: string;
-  /** An API path that answers 500. */
-  failingPath?: string;
+  stub?: ApiStub;
 }
 
-type Scenes = Record<string, Scene>;
+export type Scenes = Record<string, Scene>;
 
 function assignViewer(viewer: Scene['viewer'], scenes: Scenes): Scenes {
   return Object.fromEntries(
@@ -36,11 +43,20 @@ function assignViewer(viewer: Scene['viewer'], scenes: Scenes): Scenes {
 
 const SPOT_NAME = '丸の内仲通り';
 const SEARCH_FIELD = 'Search experiences and questions';
+const PLACE_FIELD = 'Search for an area, station or spot';
+const CLUSTER_LABEL = /^2( spots|件のスポット)$/;
 const openMenu = pressControl('Menu');
 const showSpotList = pressControl('Show as a list');
 const openSpot = [showSpotList, pressFirst('button', SPOT_NAME)];
-const waitForPins: Step = (app) =>
-  app.screen.getByRole('button', { name: SPOT_NAME }).waitFor({ timeout: 60_000 });
+const openLongSpot = [
+  fillField(PLACE_FIELD, LONG_SPOT_NAME_PREFIX),
+  pressFirst('button', LONG_SPOT_NAME_PREFIX),
+];
+const openSpotForm = [
+  fillField(PLACE_FIELD, '東京タワー'),
+  pressFirst('button', '東京タワー'),
+  pressControl('Use this location'),
+];
 
 const GUEST_SCENES: Scenes = {
   welcome: { path: '/' },
@@ -59,8 +75,12 @@ const GUEST_SCENES: Scenes = {
 
 const MEMBER_SCENES: Scenes = {
   home: { path: '/app/home' },
-  'home-loading': { path: '/app/home', pendingPath: '/experiences' },
-  'home-error': { path: '/app/home', failingPath: '/experiences' },
+  'home-loading': {
+    path: '/app/home',
+    stub: { path: '/experiences', response: 'pending' },
+    steps: [waitForSkeleton],
+  },
+  'home-error': { path: '/app/home', stub: { path: '/experiences', response: { status: 500 } } },
   'home-offline': { path: '/app/home', steps: [goOffline] },
   'filter-app': { path: '/app/home', steps: [pressControl('App')] },
   'filter-mbti': { path: '/app/home', steps: [pressControl("Author's MBTI")] },
@@ -72,6 +92,19 @@ const MEMBER_SCENES: Scenes = {
   'discard-draft': {
     path: '/app/experiences/new',
     steps: [pressFirst('radio'), pressControl('Discard draft')],
+  },
+  'replace-post': {
+    path: '/app/questions/new',
+    stub: {
+      path: '/questions',
+      response: { status: 409, json: { code: 'already_sent', contentId: '1' } },
+    },
+    steps: [
+      pressFirst('radio'),
+      fillField('Title', '待ち合わせは何分前に着けばいいですか'),
+      pressControl('Post'),
+      waitForMessage('Replace it'),
+    ],
   },
   'think-twice': {
     path: '/app/experiences/:experience',
@@ -101,27 +134,35 @@ const MEMBER_SCENES: Scenes = {
   question: { path: '/app/questions/:question' },
   'question-new': { path: '/app/questions/new' },
   'question-edit': { path: '/app/questions/:question/edit' },
-  map: { path: '/app/map', steps: [waitForPins] },
+  map: { path: '/app/map', steps: [waitForPin(SPOT_NAME)] },
   'map-list': { path: '/app/map', steps: [showSpotList] },
   'map-offline': { path: '/app/map', steps: [showSpotList, goOffline] },
   'map-search': {
     path: '/app/map',
-    steps: [fillField('Search for an area, station or spot', 'うめだ'), waitForText('梅田')],
+    steps: [fillField(PLACE_FIELD, 'うめだ'), waitForText('梅田')],
   },
   'map-credits': { path: '/app/map', steps: [pressControl('About the map')] },
   spot: { path: '/app/map', steps: openSpot },
   'tell-friend': { path: '/app/map', steps: [...openSpot, pressControl('Tell a friend')] },
   'spot-pin': { path: '/app/spots/new' },
-  'spot-new': {
+  'spot-new': { path: '/app/spots/new', steps: openSpotForm },
+  'spot-duplicate': {
     path: '/app/spots/new',
     steps: [
-      fillField('Search for an area, station or spot', '東京タワー'),
-      pressFirst('button', '東京タワー'),
+      fillField(PLACE_FIELD, LONG_SPOT_NAME_PREFIX),
+      pressFirst('button', LONG_SPOT_NAME_PREFIX),
       pressControl('Use this location'),
+      pressFirst('radio'),
+      pressControl('Add to the map'),
+      waitForMessage('See the existing spot'),
     ],
   },
   talk: { path: '/app/talk' },
-  'talk-loading': { path: '/app/talk', pendingPath: '/talk' },
+  'talk-loading': {
+    path: '/app/talk',
+    stub: { path: '/talk', response: 'pending' },
+    steps: [waitForSkeleton],
+  },
   deck: { path: '/app/talk/:genre' },
   'deck-empty': { path: '/app/talk/starred' },
   safety: { path: '/app/safety' },
@@ -147,6 +188,10 @@ const MEMBER_SCENES: Scenes = {
   'sign-out': { path: '/app/settings', steps: [pressControl('Sign out')] },
   rules: { path: '/app/rules' },
   'delete-account': { path: '/app/settings/delete-account' },
+  'delete-account-confirm': {
+    path: '/app/settings/delete-account',
+    steps: [pressControl('Delete my posts too', 'radio'), pressControl('Delete my account')],
+  },
 };
 
 const EMPTY_SCENES: Scenes = {
@@ -166,6 +211,18 @@ const LONG_TEXT_SCENES: Scenes = {
   'my-page-long': { path: '/app/me' },
   'experience-long': { path: '/app/me', steps: [pressFirst('link')] },
   'question-long': { path: '/app/me', steps: [selectTab('My questions'), pressFirst('link')] },
+  'question-edit-long': { path: '/app/questions/:longQuestion/edit' },
+  'my-replies-long': { path: '/app/me', steps: [selectTab('My replies')] },
+  'spot-long': { path: '/app/map', steps: openLongSpot },
+  'same-building': {
+    path: '/app/map',
+    steps: [
+      ...openLongSpot,
+      pressControl('Close'),
+      waitForPin(CLUSTER_LABEL),
+      pressFirst('button', CLUSTER_LABEL),
+    ],
+  },
   blocked: { path: '/app/settings/blocked' },
 };
 
@@ -175,15 +232,28 @@ const SUSPENSION_SCENES: Scenes = {
 };
 
 const REVIEW_PATH = '/app/moderation/review/reply/:reportedReply';
+const MEMBER_REVIEW_PATH = '/app/moderation/review/user/:suspendedMember';
 
 const MODERATOR_SCENES: Scenes = {
   'my-page-moderator': { path: '/app/me' },
   queue: { path: '/app/moderation' },
   'queue-selection': { path: '/app/moderation', steps: [pressFirst('checkbox')] },
+  'dismiss-selection': {
+    path: '/app/moderation',
+    steps: [pressFirst('checkbox'), (app) => app.getControl('button', 'Dismiss').last().click()],
+  },
   suspend: { path: '/app/moderation', steps: [pressControl('Suspend')] },
   log: { path: '/app/moderation', steps: [selectTab('Log')] },
   editors: { path: '/app/moderation', steps: [selectTab('Editors')] },
   review: { path: REVIEW_PATH },
+  'review-long': { path: '/app/moderation/review/question/:longQuestion' },
+  'review-member': { path: MEMBER_REVIEW_PATH },
+  hide: { path: REVIEW_PATH, steps: [pressControl('Hide')] },
+  'dismiss-reporter': { path: REVIEW_PATH, steps: [pressControl('Dismiss all of theirs')] },
+  'lift-suspension': {
+    path: MEMBER_REVIEW_PATH,
+    steps: [pressControl('Member…'), pressControl('Lift the suspension')],
+  },
   'member-actions': { path: REVIEW_PATH, steps: [pressControl('Member…')] },
   'reset-nickname': {
     path: REVIEW_PATH,
@@ -193,10 +263,19 @@ const MODERATOR_SCENES: Scenes = {
   'spot-edit': { path: '/app/moderation/spots/:spot' },
   'news-list': { path: '/app/moderation/news' },
   'news-edit': { path: '/app/moderation/news/edit/:article' },
+  'discard-article': {
+    path: '/app/moderation/news/edit/:article',
+    steps: [pressControl('Discard article')],
+  },
   'genre-list': { path: '/app/moderation/talk' },
   'genre-edit': { path: '/app/moderation/talk/edit/:genre' },
+  'delete-genre': { path: '/app/moderation/talk/edit/:genre', steps: [pressControl('Delete')] },
+  'undo-changes': {
+    path: '/app/moderation/talk/edit/:genre',
+    steps: [fillField('Name in English', 'Pastimes'), pressControl('Undo changes')],
+  },
   'topic-list': { path: '/app/moderation/topics/:genre' },
-  'topic-new': { path: '/app/moderation/topics/:genre/edit' },
+  'topic-edit': { path: '/app/moderation/topics/:genre/edit/:topic' },
 };
 
 /** Every screen and kind of sheet that a browser can show, for accessibility tests and screenshots. */

@@ -38,5 +38,17 @@ export const signInAsNewUser: Step = (app, { server }) =>
 
 export const goOffline: Step = async (app) => {
   await app.setOffline(true);
-  await app.getMessage('Offline').waitFor();
+  // The banner is on the screen, also while a sheet is open.
+  await app.page.getByText(app.translate('Offline'), { exact: true }).last().waitFor();
 };
+
+/** Waits for a skeleton beneath a title. A screen whose code is still loading has no title. */
+export const waitForSkeleton: Step = async (app) => {
+  await app.screen.getByRole('heading', { name: /./ }).first().waitFor();
+  await app.screen.getByRole('progressbar').first().waitFor();
+};
+
+/** Headless Chromium runs WebGL in software, which starts slowly. */
+export function waitForPin(name: string | RegExp): Step {
+  return (app) => app.screen.getByRole('button', { name }).waitFor({ timeout: 60_000 });
+}
