@@ -18,6 +18,11 @@ const MAX_BYTES_PER_CHARACTER = 40;
 const LINE_BREAK_PATTERN = /[\n\v\f\r\u2028\u2029]+/g;
 const textEncoder = new TextEncoder();
 
+/** Replaces each run of line breaks with a space. */
+export function joinLines(text: string): string {
+  return text.replace(LINE_BREAK_PATTERN, ' ');
+}
+
 function findLengthError(text: string, limit: TextLimit): FieldErrorCode | undefined {
   if (textEncoder.encode(text).length > limit.max * MAX_BYTES_PER_CHARACTER) return 'too_long';
   const characterCount = countCharacters(text);
@@ -41,7 +46,7 @@ function defineText(
     .meta({ description: `${limit.min} to ${limit.max} visible characters`, isText: true })
     .transform((value: unknown) => {
       if (typeof value !== 'string') return value;
-      return trimText(limit.isMultiline ? value : value.replace(LINE_BREAK_PATTERN, ' '));
+      return trimText(limit.isMultiline ? value : joinLines(value));
     })
     .test('text', (value, context) => {
       const code = typeof value === 'string' ? findError(value, limit) : undefined;

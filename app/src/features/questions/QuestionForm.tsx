@@ -32,6 +32,7 @@ export function QuestionForm(props: PostFormProps<QuestionInput>): ReactNode {
         name="title"
         label={labels.title}
         limit={QUESTION_TITLE_LIMIT}
+        isWrapping
         placeholder={t`When should I ask for a second date?`}
       />
       {props.isNewPost && <SimilarQuestions typedTitle={typedTitle} />}

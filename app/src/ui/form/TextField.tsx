@@ -1,14 +1,23 @@
-import type { TextLimit } from '@atobanashi/contract/core/fields';
+import { joinLines, type TextLimit } from '@atobanashi/contract/core/fields';
 import { countCharacters } from '@atobanashi/contract/core/text';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { describeTextError } from '../error-messages';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Field } from './Field';
 import { TextInput, type TextInputProps } from './TextInput';
+
+// Return closes the keyboard instead of inserting a line break. react-native-web ignores
+// `submitBehavior`, and needs `blurOnSubmit` with a submit handler.
+const WRAPPING_PROPS: Partial<TextInputProps> = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  ...Platform.select({ web: { blurOnSubmit: true, onSubmitEditing: () => undefined } }),
+};
 
 interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
@@ -16,6 +25,8 @@ interface TextFieldProps<Values extends FieldValues> extends TextInputProps {
   /** Adds a live count, and makes the field multiline if the limit is. */
   limit?: TextLimit;
   hint?: string;
+  /** Shows a long value on several lines. The value itself holds no line break. */
+  isWrapping?: boolean;
   /** Makes a compact field with this button at its right and no visible label. */
   sendButton?: ReactNode;
 }
@@ -25,6 +36,7 @@ export function TextField<Values extends FieldValues>({
   name,
   limit,
   hint,
+  isWrapping,
   sendButton,
   style,
   onChangeText,
@@ -53,13 +65,15 @@ export function TextField<Values extends FieldValues>({
     >
       <Row gap="sm" style={styles.row}>
         <TextInput
+          multiline={limit?.isMultiline}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...inputProps}
           ref={ref}
           value={text}
-          multiline={inputProps.multiline ?? limit?.isMultiline}
           isInvalid={error !== undefined}
           onBlur={onBlur}
-          onChangeText={(changedText) => {
+          onChangeText={(enteredText) => {
+            const changedText = isWrapping ? joinLines(enteredText) : enteredText;
             onChange(changedText);
             onChangeText?.(changedText);
           }}

@@ -103,7 +103,7 @@ export function NewsForm({ item }: { item?: EditableNewsItem }): ReactNode {
         name="headline"
         label={t`Headline`}
         limit={HEADLINE_LIMIT}
-        multiline
+        isWrapping
       />
       <Column gap="sm">
         <TextField

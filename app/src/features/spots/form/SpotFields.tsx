@@ -48,7 +48,13 @@ export function SpotFields({ pin, onMovePin }: SpotFieldsProps): ReactNode {
           onPress={onMovePin}
         />
       </Field>
-      <TextField control={control} name="name" label={labels.name} limit={SPOT_NAME_LIMIT} />
+      <TextField
+        control={control}
+        name="name"
+        label={labels.name}
+        limit={SPOT_NAME_LIMIT}
+        isWrapping
+      />
       {isDuplicate && <ExistingSpotButton name={getValues('name')} pin={pin} />}
       <ChipField
         control={control}
@@ -61,6 +67,7 @@ export function SpotFields({ pin, onMovePin }: SpotFieldsProps): ReactNode {
         name="address"
         label={labels.address}
         limit={SPOT_ADDRESS_LIMIT}
+        isWrapping
         autoComplete="off"
       />
     </>

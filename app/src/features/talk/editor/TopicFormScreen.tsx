@@ -82,7 +82,7 @@ function TopicForm({ genres, genreId, topic }: TopicFormProps): ReactNode {
         name="text"
         label={t`Topic in Japanese`}
         limit={TOPIC_TEXT_LIMIT}
-        multiline
+        isWrapping
       />
       <TextField
         control={control}
@@ -90,7 +90,7 @@ function TopicForm({ genres, genreId, topic }: TopicFormProps): ReactNode {
         label={t`Topic in English`}
         hint={t`If empty, the Japanese is shown.`}
         limit={TOPIC_TEXT_EN_LIMIT}
-        multiline
+        isWrapping
       />
       <ChipField control={control} name="genreId" label={t`Genre`} options={genreOptions} />
       <TextField
