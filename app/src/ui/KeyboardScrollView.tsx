@@ -1,10 +1,11 @@
 import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from './use-reduced-motion';
 
 /** Room beneath an input for its error and count, and for a multiline input to grow. */
 const INPUT_BOTTOM_MARGIN = 96;
 
-function scrollToFocusedInput(scrollView: ScrollView): void {
+function scrollToFocusedInput(scrollView: ScrollView, isAnimated: boolean): void {
   const input = TextInput.State.currentlyFocusedInput();
   const viewport = scrollView.getNativeScrollRef();
   if (!input || !viewport?.contains(input)) return;
@@ -13,7 +14,7 @@ function scrollToFocusedInput(scrollView: ScrollView): void {
   const coveredHeight = inputRect.bottom + INPUT_BOTTOM_MARGIN - viewportRect.bottom;
   // The top of an input that is taller than the viewport stays visible.
   const distance = Math.min(coveredHeight, inputRect.top - viewportRect.top);
-  if (distance > 0) scrollView.scrollTo({ y: viewport.scrollTop + distance });
+  if (distance > 0) scrollView.scrollTo({ y: viewport.scrollTop + distance, animated: isAnimated });
 }
 
 /**
@@ -26,11 +27,12 @@ export function KeyboardScrollView({
 }: ScrollViewProps & { ref?: RefObject<ScrollView | null> }): ReactNode {
   const ownRef = useRef<ScrollView>(null);
   const scrollRef = ref ?? ownRef;
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (scrollRef.current) scrollToFocusedInput(scrollRef.current);
+      if (scrollRef.current) scrollToFocusedInput(scrollRef.current, !isMotionReduced);
     });
     return () => subscription.remove();
-  }, [scrollRef]);
+  }, [scrollRef, isMotionReduced]);
   return <ScrollView {...props} ref={scrollRef} keyboardShouldPersistTaps="handled" />;
 }
