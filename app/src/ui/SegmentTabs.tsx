@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { ChipOption } from './Chip';
 import { Text } from './Text';
-import { createThemedStyles, useIsTextLarge } from './theme';
+import { createThemedStyles } from './theme';
 import { SPACE } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -12,21 +12,20 @@ interface SegmentTabsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** Switches between the lists of one screen. Labels wrap to fit, or scroll if the text is large. */
+/** Switches between the lists of one screen. Tabs that do not fit scroll. */
 export function SegmentTabs<Value>({
   options,
   value,
   onChange,
 }: SegmentTabsProps<Value>): ReactNode {
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
   return (
     <ScrollView
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
-      contentContainerStyle={[styles.tabs, !isTextLarge && styles.fitted]}
+      contentContainerStyle={styles.tabs}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -51,12 +50,10 @@ export function SegmentTabs<Value>({
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.divider },
   tabs: { flexGrow: 1, paddingHorizontal: SPACE.md },
-  fitted: { width: '100%' },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: 56,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

@@ -22,7 +22,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
-  const isRunningText = variant === 'body' && color === 'text' && !isCentered;
+  const isRunningText = variant === 'body' && !isCentered;
   return (
     <NativeText
       // These keep a lone character off the last line on iOS and Android. index.html does it in browsers.

@@ -37,6 +37,7 @@ function exitApp(): boolean {
 
 function UnlockControls({ onUnlock }: Pick<LockScreenProps, 'onUnlock'>): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
   const { session } = useApp();
   // Confirmed in place, because the lock would cover a sheet.
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
@@ -51,7 +52,7 @@ function UnlockControls({ onUnlock }: Pick<LockScreenProps, 'onUnlock'>): ReactN
   if (isConfirmingSignOut) {
     return (
       <Column gap="md">
-        <Text role="alert" isCentered>
+        <Text role="alert" isCentered style={styles.warning}>
           {t`Drafts and other data saved on this device will be erased. Your posts stay.`}
         </Text>
         <Button variant="danger" label={t`Sign out`} onPress={() => session.signOut()} />
@@ -84,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACE.xxl,
     paddingVertical: SPACE.xxxl,
   },
+  warning: { marginBottom: SPACE.md },
   mark: { alignSelf: 'center' },
 }));

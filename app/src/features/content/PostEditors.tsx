@@ -86,6 +86,7 @@ export function NewPostEditor<Values extends FieldValues>({
         title={t`Your earlier text was already posted`}
         message={t`It arrived just before the connection dropped. You can replace it with what you have now.`}
         confirmLabel={t`Replace it`}
+        isDestructive={false}
         onConfirm={async () => {
           const post = storeSavedPost(account, await config.updatePost(account.callApi, changes));
           draftForm.discardDraft();

@@ -73,6 +73,7 @@ function UnsuspendSheet({ target }: { target: TargetDetail }): ReactNode {
       title={t`Lift the suspension`}
       message={t`They will be able to post, reply and react again.`}
       confirmLabel={t`Lift the suspension`}
+      isDestructive={false}
       onConfirm={() => mutateAsync({ action: 'unsuspend' })}
     />
   );

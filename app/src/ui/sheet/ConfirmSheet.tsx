@@ -12,15 +12,18 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Defaults to true. */
+  isDestructive?: boolean;
   /** The sheet closes when this succeeds, and shows the error when it fails. */
   onConfirm(): Promise<void> | void;
 }
 
-/** Asks before a destructive action. */
+/** Asks before an action. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  isDestructive = true,
   onConfirm,
 }: ConfirmSheetProps): ReactNode {
   const { t } = useLingui();
@@ -32,7 +35,7 @@ export function ConfirmSheet({
       <SaveError error={error} />
       <Column gap="sm">
         <Button
-          variant="danger"
+          variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
           isBusy={isPending}
           onPress={() => mutate(undefined, { onSuccess: closeSheet })}

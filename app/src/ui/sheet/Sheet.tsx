@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { KeyboardScrollView } from '../KeyboardScrollView';
-import { layoutStyles, Row } from '../Layout';
+import { Row } from '../Layout';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../tokens';
@@ -34,7 +34,7 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <Row style={styles.header}>
-          <Text role="heading" variant="heading" style={layoutStyles.flexible}>
+          <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label={t`Close`} variant="muted" onPress={closeSheet} />
@@ -70,7 +70,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  header: { paddingLeft: SPACE.page, paddingRight: SPACE.sm, paddingTop: SPACE.md },
+  // Centres the first line on the close button, however many lines follow.
+  title: { flex: 1, paddingTop: 9, paddingBottom: SPACE.xs },
+  header: {
+    alignItems: 'flex-start',
+    paddingLeft: SPACE.page,
+    paddingRight: SPACE.sm,
+    paddingTop: SPACE.md,
+  },
   body: { gap: SPACE.lg, padding: SPACE.page, paddingTop: SPACE.sm },
   footer: {
     gap: SPACE.sm,
