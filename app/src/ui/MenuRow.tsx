@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
-import { layoutStyles } from './Layout';
+import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
 import { SPACE } from './tokens';
 import { Touchable } from './Touchable';
@@ -12,7 +12,7 @@ interface MenuRowProps {
   icon: LucideIcon;
   label: string;
   onPress(): void;
-  /** The current setting, shown at the right. */
+  /** The current setting, shown at the right, or beneath the label if both do not fit. */
   value?: string;
   hasChevron?: boolean;
   isDestructive?: boolean;
@@ -30,17 +30,16 @@ export function MenuRow({
   return (
     <Touchable onPress={onPress} style={[layoutStyles.row, styles.row]}>
       <Icon icon={icon} color={color} />
-      <Text
-        color={color}
-        style={value === undefined ? layoutStyles.flexible : layoutStyles.shrinkable}
-      >
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.value}>
-          {value}
+      <Row isFlexible isWrapping style={styles.texts}>
+        <Text color={color} style={layoutStyles.shrinkable}>
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <Text variant="caption" color="textMuted" style={layoutStyles.shrinkable}>
+            {value}
+          </Text>
+        )}
+      </Row>
       {hasChevron && <Icon icon={ChevronRight} size={18} color="outline" />}
     </Touchable>
   );
@@ -48,5 +47,5 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.md, minHeight: 54, paddingVertical: SPACE.sm },
-  value: { flex: 1, minWidth: 64, textAlign: 'right' },
+  texts: { justifyContent: 'space-between', columnGap: SPACE.md },
 });

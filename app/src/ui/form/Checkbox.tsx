@@ -32,7 +32,7 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: SPACE.md },
+  row: { gap: SPACE.md, paddingVertical: SPACE.xs },
   box: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -82,7 +82,9 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.page,
-    paddingTop: SPACE.sm,
+    paddingTop: SPACE.md,
     paddingBottom: SPACE.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 }));

@@ -8,7 +8,7 @@ import { useApp } from '../../../core/context';
 import { Button } from '../../../ui/Button';
 import { ChipGroup } from '../../../ui/Chip';
 import { SaveError } from '../../../ui/form/SaveError';
-import { Column, Row } from '../../../ui/Layout';
+import { Column } from '../../../ui/Layout';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
@@ -94,7 +94,7 @@ export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
           canDecrease={meetingTime > earliestTime}
           onStep={(direction) => setMeetingTime(meetingTime + direction * HALF_HOUR_MS)}
         />
-        <Row style={styles.shortcuts}>
+        <Column style={styles.shortcuts}>
           <ChipGroup
             label={t`Meeting time`}
             options={commonTimes.map((time) => ({
@@ -104,7 +104,7 @@ export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
             value={meetingTime}
             onChange={setMeetingTime}
           />
-        </Row>
+        </Column>
         <Stepper
           label={t`Check-in time`}
           valueText={formatTime(checkInTime, TIME_FORMAT)}
@@ -120,7 +120,7 @@ export function TellFriendSheet({ spot }: { spot: Spot }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  shortcuts: { justifyContent: 'flex-end' },
+  shortcuts: { alignItems: 'flex-end' },
   preview: {
     padding: SPACE.md,
     borderWidth: 1,
