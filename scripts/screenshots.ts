@@ -7,9 +7,9 @@ import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { openScene, setTheme } from '../e2e/scenes/open-scene';
+import { openScene, setTheme, waitUntilLoaded } from '../e2e/scenes/open-scene';
 import { createSceneData, type SceneData } from '../e2e/scenes/scene-data';
-import { SCENES, type Scenes } from '../e2e/scenes/scenes';
+import { getScene, SCENES, type Scene, type Scenes } from '../e2e/scenes/scenes';
 import { STATE_SCENES } from '../e2e/scenes/state-scenes';
 import { AppDriver } from '../e2e/support/app-driver';
 import { isolateNetwork } from '../e2e/support/network';
@@ -59,13 +59,7 @@ const { values: options, positionals } = parseArgs({
 });
 const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu'] });
 
-async function createSceneApp(
-  data: SceneData,
-  sceneName: string,
-  locale: string,
-): Promise<AppDriver> {
-  const scene = ALL_SCENES[sceneName];
-  if (!scene) throw new Error(`ALL_SCENES has no entry "${sceneName}"`);
+async function createSceneApp(data: SceneData, scene: Scene, locale: string): Promise<AppDriver> {
   const context = await browser.newContext({
     locale,
     viewport: PHONE,
@@ -110,16 +104,19 @@ async function captureImage(page: Page, path?: string): Promise<Buffer> {
 
 async function writeVariants(data: SceneData, sceneName: string, locale: string): Promise<void> {
   const pattern = new RegExp(positionals[0] ?? '');
+  const scene = getScene(sceneName, ALL_SCENES);
   let app: AppDriver | undefined;
   for (const { name, viewport, hasLargeText } of LAYOUTS) {
     const getImageName = (theme: string): string => `${locale}-${name}-${theme}/${sceneName}`;
     const themes = THEMES.filter((theme) => pattern.test(getImageName(theme)));
     if (themes.length === 0) continue;
-    app ??= await createSceneApp(data, sceneName, locale);
+    app ??= await createSceneApp(data, scene, locale);
     await app.page.setViewportSize(viewport);
     if (hasLargeText) await enlargeText(app.page);
     for (const theme of themes) {
       await setTheme(app, theme);
+      // A resize makes the map request another area.
+      await waitUntilLoaded(app, scene);
       await captureImage(app.page, `screenshots/${getImageName(theme)}.png`);
     }
   }
@@ -156,7 +153,7 @@ async function writeStrip(
   const height = PHONE.height * STRIP_PIXEL_RATIO;
   const layers = [];
   for (const [index, sceneName] of sceneNames.entries()) {
-    const app = await createSceneApp(data, sceneName, 'ja');
+    const app = await createSceneApp(data, getScene(sceneName), 'ja');
     await setTheme(app, theme);
     await app.page.addStyleTag({
       content: `html { background: ${background} } #root { clip-path: inset(0 round 26px) }`,

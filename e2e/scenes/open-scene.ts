@@ -19,25 +19,25 @@ async function stubApi({ page }: AppDriver, { path, response }: ApiStub, data: S
   );
 }
 
+/** Waits until no skeleton stands in for content, unless `scene` keeps a request pending. */
+export async function waitUntilLoaded(app: AppDriver, { stub }: Scene) {
+  await app.screen.waitFor();
+  if (stub?.response === 'pending') return;
+  const skeleton = app.screen.getByRole('progressbar').first();
+  // A list with more pages keeps a skeleton beneath its entries.
+  await Promise.any([skeleton.waitFor({ state: 'hidden' }), app.entries.nth(5).waitFor()]);
+}
+
 /** Opens `scene` in a new browser context, and resolves once it has loaded. */
 export async function openScene(app: AppDriver, scene: Scene, data: SceneData) {
   const { viewer = 'member', steps = [], stub } = scene;
-  const skeleton = app.screen.getByRole('progressbar').first();
-
-  async function waitUntilLoaded() {
-    await app.screen.waitFor();
-    if (stub?.response === 'pending') return;
-    // A list with more pages keeps a skeleton beneath its entries.
-    await Promise.any([skeleton.waitFor({ state: 'hidden' }), app.entries.nth(5).waitFor()]);
-  }
-
   if (stub) await stubApi(app, stub, data);
   const path = resolvePath(scene.path, data);
   await (viewer === 'guest' ? app.openPath(path) : app.openAs(data.viewers[viewer], path));
-  await waitUntilLoaded();
+  await waitUntilLoaded(app, scene);
   for (const step of steps) {
     await step(app, data);
-    await waitUntilLoaded();
+    await waitUntilLoaded(app, scene);
   }
 }
 

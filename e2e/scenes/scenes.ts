@@ -287,3 +287,9 @@ export const SCENES: Scenes = {
   ...assignViewer('suspendedMember', SUSPENSION_SCENES),
   ...assignViewer('moderator', MODERATOR_SCENES),
 };
+
+export function getScene(name: string, scenes = SCENES): Scene {
+  const scene = scenes[name];
+  if (!scene) throw new Error(`No scene is named "${name}"`);
+  return scene;
+}

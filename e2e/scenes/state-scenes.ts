@@ -1,5 +1,5 @@
 import { DEFAULT_MAP_STYLE_URL } from '@atobanashi/contract/core/map-style';
-import { SCENES, type Scene, type Scenes } from './scenes';
+import { getScene, type Scene, type Scenes } from './scenes';
 import {
   fillField,
   goOffline,
@@ -14,12 +14,6 @@ import {
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const EMPTY_TALK_LIBRARY = { revision: crypto.randomUUID(), genres: [], topics: [] };
 const SERVER_ERROR = { status: 500 };
-
-function getScene(name: string): Scene {
-  const scene = SCENES[name];
-  if (!scene) throw new Error(`SCENES has no entry "${name}"`);
-  return scene;
-}
 
 function appendSteps(scene: Scene, ...steps: Step[]): Scene {
   return { ...scene, steps: [...(scene.steps ?? []), ...steps] };
@@ -44,10 +38,10 @@ function createStates(name: string, scene: Scene, path: string, emptyResponse?: 
 /** The name of a scene, the API path that it reads, and that path's empty response if it has one. */
 const READS: [string, string, object?][] = [
   ['home', '/experiences', EMPTY_PAGE],
-  ['experience', '/experiences/:experience'],
+  ['experience', '/replies', EMPTY_PAGE],
   ['experience-edit', '/experiences/:experience'],
   ['questions', '/questions', EMPTY_PAGE],
-  ['question', '/replies', EMPTY_PAGE],
+  ['question', '/replies'],
   ['compare', '/insights/apps', { items: [] }],
   ['news', '/news', EMPTY_PAGE],
   ['inbox', '/inbox', EMPTY_PAGE],
@@ -76,6 +70,9 @@ const SEARCH_SCENE: Scene = {
   ],
 };
 
+// Home loads beneath a linked post, and its first page does not hold this one.
+const UNCACHED_POST_SCENE: Scene = { path: '/app/experiences/:longExperience' };
+
 const failMapStyle: Step = async (app) => {
   await app.page.route(DEFAULT_MAP_STYLE_URL, (route) => route.abort());
   await app.page.reload();
@@ -102,6 +99,7 @@ const OTHER_STATES: Scenes = {
       waitForMessage('No place found'),
     ],
   },
+  'question-empty': appendSteps(getScene('questions'), pressFirst('link')),
   'my-questions-empty': appendSteps(getScene('my-page-empty'), selectTab('My questions')),
   'liked-empty': appendSteps(getScene('my-page-empty'), selectTab('Liked')),
   'my-replies-empty': appendSteps(getScene('my-page-empty'), selectTab('My replies')),
@@ -135,6 +133,7 @@ const OTHER_STATES: Scenes = {
 /** The empty, loading, error and offline states. Only the screenshot script opens them. */
 export const STATE_SCENES: Scenes = Object.assign(
   createStates('search', SEARCH_SCENE, '/search'),
+  createStates('post', UNCACHED_POST_SCENE, '/experiences/:longExperience'),
   ...READS.map(([name, path, emptyResponse]) =>
     createStates(name, getScene(name), path, emptyResponse),
   ),

@@ -1,5 +1,6 @@
 import type { Spot } from '@atobanashi/contract/features/spots';
 import { useLingui } from '@lingui/react/macro';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { observer } from 'mobx-react-lite';
@@ -7,11 +8,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../../core/context';
 import type { PagedQuery } from '../../../core/data/use-paged-query';
+import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
-import { RefetchError } from '../../../ui/RefetchError';
 import { createThemedStyles } from '../../../ui/theme';
-import { RADIUS, RAISED_SHADOW } from '../../../ui/tokens';
+import { RADIUS, RAISED_SHADOW, SPACE } from '../../../ui/tokens';
 import { MapStore } from './map-store';
 import { SpotMap } from './SpotMap';
 import { useSpotMarkers } from './use-spot-markers';
@@ -40,9 +41,14 @@ export const PinMap = observer(function PinMap({
       <SpotMap camera={camera} markers={markers} onCameraChange={setCamera} onFailure={onFailure} />
       <View style={styles.notices}>
         {query.error ? (
-          <RefetchError isFetching={query.isFetching} onRetry={query.retryFetch} />
+          <Notice
+            isError
+            icon={CloudOff}
+            message={t`Couldn't load the latest.`}
+            action={<Button variant="plain" label={t`Retry`} onPress={query.retryFetch} />}
+          />
         ) : (
-          message !== undefined && <Notice isBanner icon={MapPin} message={message} />
+          message !== undefined && <Notice icon={MapPin} message={message} />
         )}
       </View>
       <View style={styles.locateButton}>
@@ -53,7 +59,7 @@ export const PinMap = observer(function PinMap({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  notices: { position: 'absolute', top: 0, left: 0, right: 0 },
+  notices: { position: 'absolute', top: SPACE.sm, left: SPACE.page, right: SPACE.page },
   // Centred above the floating button.
   locateButton: {
     position: 'absolute',
