@@ -19,6 +19,8 @@ interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof LABEL_COLORS;
   icon?: LucideIcon;
+  /** Narrows the padding, so that three buttons fit in a row. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
 }
@@ -28,6 +30,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  isCompact,
   isDisabled,
   isBusy,
 }: ButtonProps): ReactNode {
@@ -39,7 +42,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        isDisabled && styles.disabled,
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isBusy && <Icon icon={icon} size={19} color={labelColor} />}
@@ -64,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.surfaceMuted },
   plain: { minHeight: 44, paddingHorizontal: SPACE.md },
   danger: { backgroundColor: colors.danger },
+  compact: { paddingHorizontal: SPACE.md },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1, fontSize: 15, lineHeight: 22 },
 }));

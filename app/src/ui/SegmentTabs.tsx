@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { ChipOption } from './Chip';
 import { Text } from './Text';
@@ -19,22 +19,34 @@ export function SegmentTabs<Value>({
   onChange,
 }: SegmentTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const barRef = useRef<ScrollView>(null);
+  const tabOffsets = useRef<number[]>([]);
+
+  function selectTab(option: ChipOption<Value>, index: number): void {
+    // Brings the tab into view, and leaves the end of the previous one visible.
+    const x = Math.max(0, (tabOffsets.current[index] ?? 0) - SPACE.xxxl);
+    barRef.current?.scrollTo({ x, animated: false });
+    onChange(option.value);
+  }
+
   return (
     <ScrollView
+      ref={barRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.tabs}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.label}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => (tabOffsets.current[index] = nativeEvent.layout.x)}
+            onPress={() => selectTab(option, index)}
             style={[styles.tab, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'textMuted'} isCentered>

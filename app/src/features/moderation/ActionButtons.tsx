@@ -15,7 +15,7 @@ export function ActionButtons({ children }: { children: ReactNode }): ReactNode 
 export function ActionButton(props: ComponentProps<typeof Button>): ReactNode {
   return (
     <View style={styles.cell}>
-      <Button variant="secondary" {...props} />
+      <Button variant="secondary" isCompact {...props} />
     </View>
   );
 }

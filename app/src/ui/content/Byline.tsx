@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../Avatar';
 import { Column, Row } from '../Layout';
 import { Notice } from '../Notice';
-import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { SPACE, TOUCH_TARGET_SIZE } from '../tokens';
 import { REASON_LABELS } from './reason-labels';
@@ -27,7 +26,7 @@ export function Byline({ content, menu, anonymousName }: BylineProps): ReactNode
   const details = [author?.mbti, relativeTime, content.edited && t`edited`];
   return (
     <Column gap="sm">
-      <Row gap="md" style={styles.row}>
+      <Row gap="md" style={[styles.row, menu ? styles.rowWithMenu : undefined]}>
         <Avatar author={author} />
         <Column isFlexible>
           <Text variant="label" color={author ? 'text' : 'textMuted'} numberOfLines={1}>
@@ -39,21 +38,20 @@ export function Byline({ content, menu, anonymousName }: BylineProps): ReactNode
         </Column>
         {menu}
       </Row>
-      {content.status === 'hidden' && (
-        <Notice
-          isError
-          icon={EyeOff}
-          message={t`Hidden by moderation`}
-          action={
-            content.hiddenReason && (
-              <Tag tone="danger" label={t(REASON_LABELS[content.hiddenReason])} />
-            )
-          }
-        />
-      )}
+      {content.status === 'hidden' && <HiddenNotice hiddenReason={content.hiddenReason} />}
     </Column>
   );
 }
 
-// The negative margin aligns the menu's icon, and not its larger touch target, with the page margin.
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET_SIZE, marginRight: -SPACE.md } });
+function HiddenNotice({ hiddenReason }: Pick<Content, 'hiddenReason'>): ReactNode {
+  const { t } = useLingui();
+  const reason = hiddenReason && t(REASON_LABELS[hiddenReason]);
+  const lines = [t`Hidden by moderation`, reason && t`Reason: ${reason}`];
+  return <Notice isError icon={EyeOff} message={lines.filter(Boolean).join('\n')} />;
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET_SIZE },
+  // Aligns the menu's icon, and not its larger touch target, with the page margin.
+  rowWithMenu: { marginRight: -SPACE.md },
+});

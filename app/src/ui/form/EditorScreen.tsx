@@ -4,6 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useAccount } from '../../core/context';
 import type { DraftForm } from '../../core/forms/use-draft-form';
 import { Button } from '../Button';
@@ -63,13 +64,13 @@ export const EditorScreen = observer(function EditorScreen<Values extends FieldV
         <Notice isError icon={CircleAlert} message={t`Check what you entered`} />
       )}
       <SaveError error={saveError} />
-      <Row gap="sm">
+      <Row isWrapping gap="sm">
         {secondarySubmit && (
-          <Column isFlexible>
+          <Column style={styles.submit}>
             <Button {...secondarySubmit} variant="secondary" isDisabled={!canWrite || isSaving} />
           </Column>
         )}
-        <Column isFlexible>
+        <Column style={styles.submit}>
           <Button
             label={t`Save`}
             onPress={submitForm}
@@ -96,3 +97,5 @@ export const EditorScreen = observer(function EditorScreen<Values extends FieldV
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({ submit: { flexGrow: 1 } });

@@ -11,6 +11,9 @@ import { createThemedStyles } from '../theme';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../tokens';
 import { useSheet } from './SheetProvider';
 
+// The title does not scroll, so with large text it must leave room for the body and the keyboard.
+const MAX_TITLE_LINE_COUNT = 5;
+
 interface SheetProps {
   title: string;
   /** Stays at the bottom, above the keyboard. */
@@ -34,7 +37,12 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <Row style={styles.header}>
-          <Text role="heading" variant="heading" style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={MAX_TITLE_LINE_COUNT}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon={X} label={t`Close`} variant="muted" onPress={closeSheet} />

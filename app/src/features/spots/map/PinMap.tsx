@@ -59,7 +59,8 @@ export const PinMap = observer(function PinMap({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  notices: { position: 'absolute', top: SPACE.sm, left: SPACE.page, right: SPACE.page },
+  // Wider than the page, so that a message fits beside its button at 320 points.
+  notices: { position: 'absolute', top: SPACE.sm, left: SPACE.sm, right: SPACE.sm },
   // Centred above the floating button.
   locateButton: {
     position: 'absolute',

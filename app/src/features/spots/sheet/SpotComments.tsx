@@ -43,7 +43,11 @@ export const SpotComments = observer(function SpotComments({ spot }: { spot: Spo
     if (query.items || spot.replyCount === 0)
       return <Text color="textMuted">{t`No comments yet. Been here? Say what was good.`}</Text>;
     if (query.error) return <LoadError error={query.error} onRetry={query.retryFetch} />;
-    return <Skeleton entryCount={1} />;
+    return (
+      <Column style={styles.skeleton}>
+        <Skeleton entryCount={1} />
+      </Column>
+    );
   }
 
   return (
@@ -103,5 +107,7 @@ export function SpotCommentComposer({ spotId }: { spotId: string }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The sheet already has the page margins that a skeleton brings.
+  skeleton: { marginHorizontal: -SPACE.page, marginTop: -SPACE.lg },
   section: { paddingTop: SPACE.lg, borderTopWidth: 1, borderTopColor: colors.divider },
 }));
