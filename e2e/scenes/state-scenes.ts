@@ -99,6 +99,11 @@ const OTHER_STATES: Scenes = {
       waitForMessage('No place found'),
     ],
   },
+  'post-excerpt-error': {
+    ...getScene('experience'),
+    stub: { path: '/experiences/:experience', response: SERVER_ERROR },
+    steps: [waitForMessage('Retry')],
+  },
   'question-empty': appendSteps(getScene('questions'), pressFirst('link')),
   'my-questions-empty': appendSteps(getScene('my-page-empty'), selectTab('My questions')),
   'liked-empty': appendSteps(getScene('my-page-empty'), selectTab('Liked')),

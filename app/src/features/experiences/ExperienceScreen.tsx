@@ -27,6 +27,7 @@ export const ExperienceScreen = observer(function ExperienceScreen({
       key={experience.id}
       title={t`Experience`}
       post={experience}
+      postQuery={query}
       repliesHeading={t`Replies (${replyCount})`}
       linkedReplyId={route.params.replyId}
       composerLabel={t`Write a reply`}

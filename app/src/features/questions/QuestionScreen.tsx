@@ -26,6 +26,7 @@ export const QuestionScreen = observer(function QuestionScreen({
       key={question.id}
       title={t`Question`}
       post={question}
+      postQuery={query}
       repliesHeading={t`Answers (${answerCount})`}
       linkedReplyId={route.params.replyId}
       composerLabel={t`Write an answer`}

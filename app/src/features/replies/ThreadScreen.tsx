@@ -8,9 +8,11 @@ import { View } from 'react-native';
 import { useAccount } from '../../core/context';
 import { refetchPost } from '../../core/data/content-events';
 import { getQueryKey } from '../../core/data/query-client';
+import type { PostQuery } from '../../core/data/use-content';
 import { useContentIds } from '../../core/data/use-paged-query';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/list/PagedList';
+import { RefetchError } from '../../ui/RefetchError';
 import { Screen } from '../../ui/Screen';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { useToast } from '../../ui/Toast';
@@ -25,6 +27,7 @@ const SHORT_THREAD_REPLY_COUNT = 3;
 interface ThreadScreenProps {
   title: string;
   post: Post;
+  postQuery: Omit<PostQuery<Post>, 'post'>;
   /** The post in full, above its replies. */
   header: ReactElement;
   repliesHeading: string;
@@ -41,6 +44,7 @@ interface ThreadScreenProps {
 export const ThreadScreen = observer(function ThreadScreen({
   title,
   post,
+  postQuery,
   header,
   repliesHeading,
   composerLabel,
@@ -91,6 +95,8 @@ export const ThreadScreen = observer(function ThreadScreen({
     linkedReplyId !== undefined &&
     linkedReplyId !== pinnedReplyId &&
     post.replyCount > SHORT_THREAD_REPLY_COUNT;
+  // Without `body` the header shows only an excerpt. If the replies failed too, the list says so.
+  const showsPostError = post.body === undefined && postQuery.error !== null && !query.error;
 
   return (
     <Screen
@@ -101,6 +107,9 @@ export const ThreadScreen = observer(function ThreadScreen({
         )
       }
     >
+      {showsPostError && (
+        <RefetchError isFetching={postQuery.isFetching} onRetry={postQuery.refetch} />
+      )}
       <PagedList
         listRef={listRef}
         query={{ ...query, items }}

@@ -3,6 +3,7 @@ import { SPOT_NAME_LIMIT, spotEndpoints } from '@atobanashi/contract/features/sp
 import { useLingui } from '@lingui/react/macro';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../../core/data/use-paged-query';
 import type { ScreenProps } from '../../../core/navigation';
 import { useDebouncedValue } from '../../../core/use-debounced-value';
@@ -10,9 +11,10 @@ import { ChipGroup } from '../../../ui/Chip';
 import { Entry } from '../../../ui/content/Entry';
 import { EmptyState } from '../../../ui/EmptyState';
 import { TextInput } from '../../../ui/form/TextInput';
-import { Column, layoutStyles } from '../../../ui/Layout';
+import { Column } from '../../../ui/Layout';
 import { PagedList } from '../../../ui/list/PagedList';
 import { Screen } from '../../../ui/Screen';
+import { SPACE } from '../../../ui/tokens';
 import { SpotRow } from '../SpotRow';
 
 const DEBOUNCE_MS = 250;
@@ -30,7 +32,7 @@ export function SpotListScreen({ navigation }: ScreenProps<'ManageSpots'>): Reac
   );
   return (
     <Screen title={t`Spots`}>
-      <Column gap="xs" style={layoutStyles.pageMargins}>
+      <Column gap="xs" style={styles.filters}>
         <TextInput
           label={t`Search by name`}
           placeholder={t`Search by name`}
@@ -61,3 +63,7 @@ export function SpotListScreen({ navigation }: ScreenProps<'ManageSpots'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SPACE.page, paddingTop: SPACE.xs },
+});
