@@ -19,7 +19,11 @@ export default defineConfig({
     // A service worker would hide requests from `page.route`. Tests of offline reloads allow it.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // A page lives for seconds, too briefly to gain from V8's optimizing compilers or a small heap.
+      args: ['--js-flags=--no-maglev --no-turbofan --min-semi-space-size=32'],
+    },
   },
   projects: [
     { name: 'ja', use: { locale: 'ja-JP' } },

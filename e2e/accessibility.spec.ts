@@ -22,10 +22,12 @@ const test = base.extend<object, { sceneData: SceneData }>({
 test.use({ viewport: NARROWEST_VIEWPORT, reducedMotion: 'reduce' });
 
 async function findViolations({ page }: AppDriver) {
+  // Each analysis evaluates `axeSource`, by default 1.3 MB, even if the page already has axe.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
   // No page has a frame, and legacy mode saves opening a second page for each analysis.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ reporter: 'no-passes' })
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
