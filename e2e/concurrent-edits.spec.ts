@@ -59,3 +59,25 @@ test('an edit of the same field is quoted, and a second Save replaces it', async
     .poll(() => colleague.callApi(api.getEditableNews, { id }))
     .toMatchObject({ summary: '後の要約' });
 });
+
+test('undoing a conflicting edit shows the saved text without the error', async ({
+  app,
+  server,
+}) => {
+  const { id } = await postNews(colleague);
+  await app.openAs(await createModerator(server), `/app/moderation/news/edit/${id}`);
+  await app.fillField('Summary', '後の要約');
+  await colleague.callApi(api.updateNews, { id, summary: '先の要約' });
+  const refetch = app.page.waitForResponse(
+    (response) => response.request().method() === 'GET' && response.url().endsWith(`/news/${id}`),
+  );
+  await app.pressButton('Save');
+  await (await refetch).finished();
+
+  await app.pressButton('Undo changes');
+  await app.getMessage('Undo your changes?').waitFor();
+  await app.pressButton('Undo changes');
+
+  await expect(app.getControl('textbox', 'Summary')).toHaveValue('先の要約');
+  await expect(app.getMessage(CONFLICT_MESSAGE, { savedText: '先の要約' })).toBeHidden();
+});

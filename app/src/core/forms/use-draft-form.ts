@@ -67,6 +67,7 @@ export function useDraftForm<Values extends FieldValues, Result>(
 
   function discardDraft(): void {
     form.reset(options.defaultValues);
+    saveForm.clearSaveError();
     baseValues.current = options.defaultValues;
     idempotencyKey.current = undefined;
     storage.setItem(storageKey, undefined);

@@ -25,6 +25,7 @@ export interface SaveForm<Values extends FieldValues> {
   isSaving: boolean;
   /** A failure that belongs to no field. The form keeps its values. */
   saveError: unknown;
+  clearSaveError(): void;
 }
 
 export function useSaveForm<Values extends FieldValues>({
@@ -47,10 +48,14 @@ export function useSaveForm<Values extends FieldValues>({
     if (fieldErrors.length === 0) setSaveError(error);
   }
 
-  function submitForm(): Promise<void> {
+  function clearSaveError(): void {
     setSaveError(undefined);
+  }
+
+  function submitForm(): Promise<void> {
+    clearSaveError();
     return form.handleSubmit((values) => saveValues(values).catch(showError))();
   }
 
-  return { form, submitForm, isSaving: form.formState.isSubmitting, saveError };
+  return { form, submitForm, isSaving: form.formState.isSubmitting, saveError, clearSaveError };
 }
