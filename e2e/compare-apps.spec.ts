@@ -108,6 +108,18 @@ test('the share who met again opens both of its outcomes', async ({ app, server 
   await expect(app.getEntry(app.translate('Now a couple'))).toBeVisible();
 });
 
+test("a share of zero opens all of the app's posts", async ({ app, server }) => {
+  await Promise.all(
+    Array.from({ length: 5 }, async () => postExperience(await createMember(server))),
+  );
+  await app.openAs(await createMember(server), '/app/compare');
+
+  await app.openTab('Trouble');
+  await app.screen.getByRole('link', { name: /Pairs.* 0%/ }).click();
+
+  await expect(app.entries).toHaveCount(5);
+});
+
 test('narrowing to four authors withholds the figures', async ({ app, server }) => {
   await app.openAs(await createCommunity(server), '/app/compare');
 

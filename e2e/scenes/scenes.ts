@@ -126,6 +126,7 @@ const MEMBER_SCENES: Scenes = {
   },
   compare: { path: '/app/compare' },
   'compare-met-again': { path: '/app/compare', steps: [selectTab('Met again')] },
+  'filtered-feed': { path: '/app/experiences?appName=Pairs' },
   'compare-trouble': { path: '/app/compare', steps: [selectTab('Trouble')] },
   news: { path: '/app/news' },
   'news-article': { path: '/app/news', steps: [pressFirst('button', '見本')] },

@@ -23,6 +23,11 @@ export interface AppChartProps {
   onOpenPosts(filters: FeedFilters): void;
 }
 
+/** No post lies behind a share of zero, so it opens all of the app's posts. */
+function getShareFilters(share: number, filters: FeedFilters): FeedFilters {
+  return share > 0 ? filters : {};
+}
+
 export function SatisfactionChart({ insight, figure, onOpenPosts }: AppChartProps): ReactNode {
   const { t, i18n } = useLingui();
   return (
@@ -50,7 +55,7 @@ export function MetAgainChart({ insight, figure, onOpenPosts }: AppChartProps): 
       authorCount={insight.outcomeAuthorCount}
       label={t`Met again`}
       value={formatShare(figure)}
-      onPress={() => onOpenPosts({ outcome: MET_AGAIN })}
+      onPress={() => onOpenPosts(getShareFilters(figure, { outcome: MET_AGAIN }))}
     >
       <ShareBar share={figure} color="success" height={10} />
     </AppFigure>
@@ -67,7 +72,7 @@ export function TroubleChart({ insight, figure, onOpenPosts }: AppChartProps): R
         authorCount={insight.authorCount}
         label={t`Any trouble`}
         value={formatShare(figure)}
-        onPress={() => onOpenPosts({ troubleTag: ANY_TROUBLE })}
+        onPress={() => onOpenPosts(getShareFilters(figure, { troubleTag: ANY_TROUBLE }))}
       >
         <ShareBar share={figure} color="danger" height={10} />
       </AppFigure>
