@@ -119,6 +119,10 @@ const MEMBER_SCENES: Scenes = {
   'reader-menu': { path: '/app/questions', steps: [openMenu] },
   report: { path: '/app/questions', steps: [openMenu, pressControl('Report this')] },
   block: { path: '/app/questions', steps: [openMenu, pressFirst('button', /Block|ブロック/)] },
+  'block-long': {
+    path: '/app/questions/:longQuestion',
+    steps: [openMenu, pressFirst('button', /Block|ブロック/)],
+  },
   search: { path: '/app/search' },
   'search-results': {
     path: '/app/search',
@@ -147,6 +151,17 @@ const MEMBER_SCENES: Scenes = {
   'tell-friend': { path: '/app/map', steps: [...openSpot, pressControl('Tell a friend')] },
   'spot-pin': { path: '/app/spots/new' },
   'spot-new': { path: '/app/spots/new', steps: openSpotForm },
+  'spot-restored-draft': {
+    path: '/app/spots/new',
+    steps: [
+      ...openSpotForm,
+      fillField('Address (optional)', '港区芝公園'),
+      (app) => app.waitForStoredText('港区芝公園'),
+      (app) => app.page.reload(),
+      pressControl('Use this location'),
+      waitForMessage('No, another place'),
+    ],
+  },
   'spot-duplicate': {
     path: '/app/spots/new',
     steps: [

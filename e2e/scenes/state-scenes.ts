@@ -38,6 +38,7 @@ function createStates(name: string, scene: Scene, path: string, emptyResponse?: 
 /** The name of a scene, the API path that it reads, and that path's empty response if it has one. */
 const READS: [string, string, object?][] = [
   ['home', '/experiences', EMPTY_PAGE],
+  ['filtered-feed', '/experiences', EMPTY_PAGE],
   ['experience', '/replies', EMPTY_PAGE],
   ['experience-edit', '/experiences/:experience'],
   ['questions', '/questions', EMPTY_PAGE],

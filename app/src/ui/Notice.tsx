@@ -1,10 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { RADIUS, SPACE } from './tokens';
+
+/** At the default text size. An action that leaves the message less than this wraps beneath it. */
+const MIN_MESSAGE_WIDTH = 104;
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -17,6 +21,7 @@ interface NoticeProps {
 
 export function Notice({ icon, message, isError, isBanner, action }: NoticeProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const color = isError ? 'danger' : 'textMuted';
   return (
     <Row
@@ -25,7 +30,11 @@ export function Notice({ icon, message, isError, isBanner, action }: NoticeProps
       style={[styles.notice, isError && styles.error, isBanner && styles.banner]}
     >
       <Icon icon={icon} size={18} color={color} />
-      <Text variant="caption" color={color} style={styles.message}>
+      <Text
+        variant="caption"
+        color={color}
+        style={[styles.message, action ? { flexBasis } : undefined]}
+      >
         {message}
       </Text>
       {action ? <Column style={styles.action}>{action}</Column> : null}
@@ -42,7 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   error: { backgroundColor: colors.accentMuted },
   banner: { paddingHorizontal: SPACE.page, borderRadius: 0 },
-  // An action that leaves the message less than this basis wraps beneath it.
-  message: { flexBasis: 104, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  message: { flexBasis: 0, flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: { marginLeft: 'auto', maxWidth: '100%' },
 }));

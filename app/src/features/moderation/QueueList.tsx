@@ -134,7 +134,7 @@ function DismissSheet({ items }: { items: QueueItem[] }): ReactNode {
   const selectedCount = items.length;
   return (
     <ConfirmSheet
-      title={t`${selectedCount} selected`}
+      title={t`Dismiss ${selectedCount} selected?`}
       message={t`Their reports are closed, and what was hidden automatically is shown again.`}
       confirmLabel={t`Dismiss reports`}
       onConfirm={() => mutateAsync({ action: 'dismiss' })}
