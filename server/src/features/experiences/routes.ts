@@ -4,6 +4,7 @@ import {
 } from '@atobanashi/contract/features/experiences';
 import { createPost } from '../../core/content/create-post';
 import { hasChanges, lockEditablePost, writePostEdit } from '../../core/content/edit-post';
+import { fetchOwnPostsPage } from '../../core/content/own-posts';
 import { deleteOwnContent } from '../../core/content/status';
 import { fetchPage } from '../../core/database/paging';
 import { runTransaction } from '../../core/database/transaction';
@@ -19,17 +20,14 @@ export function registerExperienceRoutes(context: RouteContext): void {
 
   addRoute(endpoints.listExperiences, ({ input, viewer }) => fetchFeedPage(db, viewer.id, input));
 
-  addRoute(endpoints.listMyExperiences, ({ input, viewer }) => {
-    const query = selectExperiences(db, viewer.id)
-      .where('content.author_id', '=', viewer.id)
-      .where('content.kind', '=', 'experience');
-    return fetchPage(query, {
-      orderBy: 'content.id',
-      direction: 'desc',
+  addRoute(endpoints.listMyExperiences, ({ input, viewer }) =>
+    fetchOwnPostsPage(selectExperiences(db, viewer.id), {
+      authorId: viewer.id,
+      kind: 'experience',
       cursor: input.cursor,
       toItem: toExperience,
-    });
-  });
+    }),
+  );
 
   addRoute(endpoints.listLikedExperiences, ({ input, viewer }) => {
     const query = selectExperiences(db, viewer.id)

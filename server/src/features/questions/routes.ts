@@ -3,9 +3,9 @@ import { questionEndpoints as endpoints } from '@atobanashi/contract/features/qu
 import { createPost } from '../../core/content/create-post';
 import { hasChanges, lockEditablePost, writePostEdit } from '../../core/content/edit-post';
 import { setHelpfulMark } from '../../core/content/helpful-mark';
+import { fetchOwnPostsPage } from '../../core/content/own-posts';
 import { lockOwnContent } from '../../core/content/ownership';
 import { deleteOwnContent } from '../../core/content/status';
-import { fetchPage } from '../../core/database/paging';
 import { runTransaction } from '../../core/database/transaction';
 import { createNotFoundError } from '../../core/http/errors';
 import type { RouteContext } from '../../core/http/router';
@@ -25,17 +25,14 @@ export function registerQuestionRoutes(context: RouteContext): void {
       : fetchNewestPage(query, cursor);
   });
 
-  addRoute(endpoints.listMyQuestions, ({ input, viewer }) => {
-    const query = selectQuestions(db, viewer.id)
-      .where('content.author_id', '=', viewer.id)
-      .where('content.kind', '=', 'question');
-    return fetchPage(query, {
-      orderBy: 'content.id',
-      direction: 'desc',
+  addRoute(endpoints.listMyQuestions, ({ input, viewer }) =>
+    fetchOwnPostsPage(selectQuestions(db, viewer.id), {
+      authorId: viewer.id,
+      kind: 'question',
       cursor: input.cursor,
       toItem: toQuestion,
-    });
-  });
+    }),
+  );
 
   addRoute(endpoints.getQuestion, ({ input, viewer }) => getQuestion(db, viewer.id, input.id));
 
