@@ -18,6 +18,7 @@ import { runExpo } from './run-expo';
 
 const SERVER_HOST = 'atobanashi.example';
 const RELEASE_ENV = { SERVER_URL: `https://${SERVER_HOST}` };
+const PLATFORMS = ['ios', 'android'];
 const NODE_MODULES = path.resolve('../node_modules');
 
 const EXPECTED_ANDROID_PERMISSIONS = [
@@ -74,9 +75,14 @@ function findIosPermissions(file: string): string[] {
 describe('expo export', () => {
   const bundleDirectory = path.join(outputDirectory, 'bundles');
 
-  for (const platform of ['ios', 'android']) {
+  before(() => {
+    // One export compiles both bundles concurrently.
+    const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+    runExpo(['export', ...platformArgs, '--output-dir', bundleDirectory], RELEASE_ENV);
+  });
+
+  for (const platform of PLATFORMS) {
     it(`compiles the ${platform} bundle to Hermes bytecode`, () => {
-      runExpo(['export', '--platform', platform, '--output-dir', bundleDirectory], RELEASE_ENV);
       const bundles = readdirSync(path.join(bundleDirectory, '_expo/static/js', platform));
       assert.deepEqual(bundles.map(path.extname), ['.hbc']);
     });
