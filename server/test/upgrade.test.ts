@@ -1,51 +1,76 @@
-import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import { runner } from 'node-pg-migrate';
-import { afterAll, expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { dropDatabase } from '../dev/databases';
-import { getConnectionOptions } from '../src/core/database/connection';
+import { getConnectionOptions, withConnection } from '../src/core/database/connection';
 import { migrateDatabase } from '../src/core/database/migrate';
 import { MIGRATIONS_DIRECTORY } from '../src/paths';
-import { createMember } from './support/fixtures';
 import { createTestDatabase, queryDatabase } from './support/test-database';
-import { startTestServer } from './support/test-server';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 14;
-const FIRST_RELEASE_ROWS = `
-  INSERT INTO users (id, nickname, nickname_key, mbti, age_confirmed_at, created_at)
-  VALUES (gen_random_uuid(), 'みお', 'みお', 'INFP', now(), now());
-  INSERT INTO content (kind, author_id, created_at, excerpt, body)
-  SELECT 'experience', id, now(), '待ち合わせに来ませんでした。', '待ち合わせに来ませんでした。' FROM users;
-  INSERT INTO experiences (
-    id, app_name, app_group, partner_gender, partner_age_band, satisfaction, outcome, trouble_tags
+
+/** Adds a member with one post. Posts get the ids 1, 2, 3 and so on. */
+const INSERT_POST = `
+  WITH author AS (
+    INSERT INTO users (id, nickname, nickname_key, mbti, age_confirmed_at, created_at)
+    VALUES (gen_random_uuid(), 'みお', gen_random_uuid(), 'INFP', now(), now()) RETURNING id
   )
-  SELECT id, 'Pairs', 'Pairs', 'male', '25-29', 1, 'ended', '{noShow}' FROM content;
+  INSERT INTO content (kind, author_id, created_at, excerpt, body)
+  SELECT 'experience', id, now(), '待ち合わせに来ませんでした。', '待ち合わせに来ませんでした。' FROM author;
+  INSERT INTO experiences (id, app_name, app_group, partner_gender, partner_age_band, satisfaction)
+  SELECT max(id), 'Pairs', 'Pairs', 'male', '25-29', 1 FROM content;
 `;
 
-const databaseUrl = await createTestDatabase();
-afterAll(() => dropDatabase(databaseUrl));
-await runner({
-  databaseUrl: getConnectionOptions(databaseUrl),
-  dir: MIGRATIONS_DIRECTORY,
-  direction: 'up',
-  count: FIRST_RELEASE_MIGRATION_COUNT,
-  migrationsTable: 'migrations',
-  log: () => {},
+async function createFirstReleaseDatabase(postCount: number) {
+  const databaseUrl = await createTestDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  await runner({
+    databaseUrl: getConnectionOptions(databaseUrl),
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    count: FIRST_RELEASE_MIGRATION_COUNT,
+    migrationsTable: 'migrations',
+    log: () => {},
+  });
+  await queryDatabase(databaseUrl, INSERT_POST.repeat(postCount));
+  return databaseUrl;
+}
+
+async function findPostIds(databaseUrl: string) {
+  const [{ ids }] = await queryDatabase(
+    databaseUrl,
+    "SELECT find_experience_ids('{appName:Pairs,satisfaction:1,authorMbti:INFP}', 100, 20) AS ids",
+  );
+  return ids;
+}
+
+test('after an upgrade, the feed filters find the posts of the first release', async () => {
+  const databaseUrl = await createFirstReleaseDatabase(2);
+
+  await migrateDatabase(databaseUrl);
+
+  expect(await findPostIds(databaseUrl)).toEqual(['2', '1']);
 });
-await queryDatabase(databaseUrl, FIRST_RELEASE_ROWS);
-await migrateDatabase(databaseUrl);
-const server = await startTestServer({ templateName: new URL(databaseUrl).pathname.slice(1) });
 
-test('after an upgrade, the feed filters find a post of the first release', async () => {
-  const viewer = await createMember(server);
+test('the feed filters follow writes that commit during an upgrade', async () => {
+  const databaseUrl = await createFirstReleaseDatabase(4);
 
-  const page = await viewer.callApi(api.listExperiences, {
-    appName: 'Pairs',
-    satisfaction: 1,
-    troubleTag: 'noShow',
-    authorMbti: 'INFP',
+  await withConnection(getConnectionOptions(databaseUrl), async (client) => {
+    await client.query(`
+      BEGIN;
+      UPDATE experiences SET satisfaction = 5 WHERE id = 1;
+      UPDATE users SET mbti = 'ESTJ' WHERE id = (SELECT author_id FROM content WHERE id = 2);
+      DELETE FROM experiences WHERE id = 3;
+      ${INSERT_POST}
+    `);
+    const migration = migrateDatabase(databaseUrl);
+    const blockedLocks =
+      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+    await expect
+      .poll(async () => (await client.query(blockedLocks)).rowCount, { timeout: 30_000 })
+      .toBe(1);
+    await client.query('COMMIT');
+    await migration;
   });
 
-  expect(page.items).toMatchObject([
-    { excerpt: '待ち合わせに来ませんでした。', author: { nickname: 'みお' }, outcome: 'ended' },
-  ]);
+  expect(await findPostIds(databaseUrl)).toEqual(['5', '4']);
 });
