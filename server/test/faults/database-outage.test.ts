@@ -21,10 +21,10 @@ const SILENT_RESPONSE = {
   body: { code: 'unavailable', message: 'PostgreSQL does not respond' },
 };
 
-/** Only a silent database is detected by a timeout, so only that kind shortens it. */
+/** Only a silent database is detected by timeouts, so only that kind shortens them. */
 async function startWithMember(cluster: Cluster, kind: string) {
   const server = await cluster.startProcess(
-    kind === 'silent' ? { DATABASE_TIMEOUT_MS: '3000' } : {},
+    kind === 'silent' ? { DATABASE_TIMEOUT_MS: '3000', DATABASE_PROBE_TIMEOUT_MS: '2000' } : {},
   );
   return { server, member: await retryUntilResolved(() => createMember(server)) };
 }
@@ -109,8 +109,11 @@ describe.each(OUTAGE_KINDS)('with database connections %s', (kind) => {
 test('requests in progress get 503 from the probe, without waiting for their own timeout', async ({
   cluster,
 }) => {
-  const server = await cluster.startProcess({ DATABASE_TIMEOUT_MS: '3600000' });
-  const member = await createMember(server);
+  const server = await cluster.startProcess({
+    DATABASE_TIMEOUT_MS: '3600000',
+    DATABASE_PROBE_TIMEOUT_MS: '2000',
+  });
+  const member = await retryUntilResolved(() => createMember(server));
 
   cluster.proxy.startOutage('silent');
 

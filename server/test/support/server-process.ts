@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { dropDatabase } from '../../dev/databases';
 import { startPushService } from './push-service';
 import { startSmtpInbox } from './smtp-inbox';
-import { createTestDatabase } from './test-database';
+import { createTestDatabase, STALL_TOLERANT_SETTINGS } from './test-database';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 const LISTENING_PATTERN = /Server listening at (http:\/\/[\d.:]+)/;
@@ -58,6 +58,7 @@ export async function startProductionStack(settings: Record<string, string> = {}
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.url,
     DATABASE_POOL_SIZE: '4',
+    ...STALL_TOLERANT_SETTINGS,
     ...settings,
   });
   async function stopStack() {

@@ -3,6 +3,9 @@ import type pg from 'pg';
 import { createDatabaseIfMissing, getSiblingDatabaseUrl } from '../../dev/databases';
 import { getConnectionOptions, withConnection } from '../../src/core/database/connection';
 
+/** Keeps a server from taking a stall of a loaded test machine for an outage. */
+export const STALL_TOLERANT_SETTINGS = { DATABASE_PROBE_TIMEOUT_MS: '60000' };
+
 export function createTestDatabaseName() {
   return `atobanashi_test_${randomBytes(6).toString('hex')}`;
 }

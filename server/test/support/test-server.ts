@@ -7,25 +7,20 @@ import { printingPusher } from '../../dev/printing-pusher';
 import { createDatabase } from '../../src/core/database/database';
 import type { Dependencies } from '../../src/core/services';
 import { createServer } from '../../src/server';
-import { createTestDatabase, deleteMemberData } from './test-database';
+import { createTestDatabase, deleteMemberData, STALL_TOLERANT_SETTINGS } from './test-database';
 
 interface TestServerOptions {
   settings?: Record<string, string>;
   dependencies?: Partial<Dependencies>;
-  /** The database to clone. The default is migrated and has no members. */
-  templateName?: string;
 }
 
 /** Starts a server on a database of its own for one test file. Each test starts without members. */
-export async function startTestServer({
-  settings,
-  dependencies,
-  templateName = inject('templateDatabaseName'),
-}: TestServerOptions = {}) {
-  const databaseUrl = await createTestDatabase(templateName);
+export async function startTestServer({ settings, dependencies }: TestServerOptions = {}) {
+  const databaseUrl = await createTestDatabase(inject('templateDatabaseName'));
   const config = readDevelopmentConfig({
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '4',
+    ...STALL_TOLERANT_SETTINGS,
     TRUST_PROXY: '127.0.0.1',
     LOG_LEVEL: 'error',
     ...settings,

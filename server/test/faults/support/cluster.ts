@@ -2,7 +2,7 @@ import { ApiClient, type MemberClient } from '../../../dev/api-client';
 import { dropDatabase } from '../../../dev/databases';
 import { startServerProcess } from '../../support/server-process';
 import { startSmtpInbox } from '../../support/smtp-inbox';
-import { createTestDatabase } from '../../support/test-database';
+import { createTestDatabase, STALL_TOLERANT_SETTINGS } from '../../support/test-database';
 import { startDatabaseProxy } from './database-proxy';
 
 /** Creates a database behind a proxy and an SMTP server, for any number of production processes. */
@@ -17,6 +17,7 @@ export async function createCluster(templateName?: string) {
       DATABASE_URL: proxy.url,
       DATABASE_POOL_SIZE: '3',
       SMTP_URL: inbox.url,
+      ...STALL_TOLERANT_SETTINGS,
       ...settings,
     });
     startedProcesses.push(started);
