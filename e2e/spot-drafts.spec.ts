@@ -69,3 +69,14 @@ test('a replaced name and address can be put back', async ({ app }) => {
 
   await expectFields(app, '新宿御苑', ADDRESS);
 });
+
+test('the typed name and address can be put back after two moves', async ({ app }) => {
+  await pressMovePin(app);
+  await chooseLandmark(app, '東京タワー');
+  await pressMovePin(app);
+  await chooseLandmark(app, '浅草寺');
+
+  await app.pressButton('Put them back');
+
+  await expectFields(app, '新宿御苑', ADDRESS);
+});

@@ -29,19 +29,23 @@ export function useSpotPin(form: UseFormReturn<FormValues>): SpotPin {
   const { t } = useLingui();
   const [pin, setPin] = useState<Coordinates>();
   const [offer, setOffer] = useState<Offer>();
+  const [lastVenueName, setLastVenueName] = useState<string>();
 
   function movePin(newPin: Coordinates, place: Place | undefined): void {
     setPin(newPin);
     const { name, address, ...otherValues } = form.getValues();
     const venueName = getVenueName(newPin, place);
     const newFields = { name: venueName, address: '' };
+    setLastVenueName(venueName);
     // A reset stores no draft, and clears a duplicate error of the earlier location.
     if (!name && !address) return form.reset({ ...otherValues, ...newFields });
 
     const relation = comparePlace({ name, pin }, { venueName, pin: newPin });
     form.reset({ ...otherValues, ...(relation === 'different' ? newFields : { name, address }) });
     const earlierPlace = name || address;
-    if (relation === 'different')
+    // A name that the previous move filled in must not replace the offer of what was typed.
+    const keepsOffer = offer !== undefined && name === lastVenueName && !address;
+    if (relation === 'different' && !keepsOffer)
       setOffer({
         message: t`The pin is on another place, so the name and address of “${earlierPlace}” were removed.`,
         actionLabel: t`Put them back`,
