@@ -81,3 +81,20 @@ test('undoing a conflicting edit shows the saved text without the error', async 
   await expect(app.getControl('textbox', 'Summary')).toHaveValue('先の要約');
   await expect(app.getMessage(CONFLICT_MESSAGE, { savedText: '先の要約' })).toBeHidden();
 });
+
+test('an article that a colleague has published can still be unpublished', async ({
+  app,
+  server,
+}) => {
+  const { id } = await postNews(colleague, { status: 'draft' });
+  await app.openAs(await createModerator(server), `/app/moderation/news/edit/${id}`);
+  await app.fillField('Summary', '後の要約');
+  await colleague.callApi(api.updateNews, { id, summary: '先の要約', status: 'published' });
+  await app.pressButton('Publish');
+
+  await app.pressButton('Unpublish');
+
+  await expect
+    .poll(() => colleague.callApi(api.getEditableNews, { id }))
+    .toMatchObject({ summary: '後の要約', status: 'draft' });
+});

@@ -1,5 +1,6 @@
 import { allEndpoints as api } from '@atobanashi/contract/endpoints';
 import type { MemberClient } from '../server/dev/api-client';
+import { DAY_MS } from '../server/src/core/clock';
 import { createMember, createModerator } from '../server/test/support/fixtures';
 import { deleteNewsData, postNews } from '../server/test/support/news-fixtures';
 import { expect, test } from './support/test';
@@ -106,4 +107,17 @@ test('an unsaved summary survives a reload', async ({ app }) => {
   await app.page.reload();
 
   await expect(app.getControl('textbox', 'Summary')).toHaveValue('書きかけ');
+});
+
+test("a new article's draft keeps its date on a later day", async ({ app }) => {
+  await app.openAs(moderator, '/app/moderation/news');
+  await app.pressButton('Write an article');
+  await app.fillField('Headline', '書きかけ');
+  const dateField = app.getControl('textbox', 'Date of the original');
+  const draftDate = await dateField.inputValue();
+
+  await app.page.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+  await app.page.reload();
+
+  await expect(dateField).toHaveValue(draftDate);
 });

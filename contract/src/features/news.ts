@@ -108,17 +108,16 @@ export const newsEndpoints = {
     path: '/moderation/news/:id',
     summary: 'Edit, publish or unpublish a news item',
     access: 'moderator',
-    input: idInputSchema
-      .concat(newsInputSchema.partial())
-      .shape({
-        publishedAt: publishedAtSchema,
-        expected: defineExpectedValues({
-          headline: string(),
-          summary: string(),
-          sourceName: string(),
-          url: string(),
-        }),
+    input: idInputSchema.concat(newsInputSchema.partial()).shape({
+      publishedAt: publishedAtSchema,
+      expected: defineExpectedValues({
+        status: string(),
+        headline: string(),
+        summary: string(),
+        sourceName: string(),
+        url: string(),
       }),
+    }),
     response: editableNewsItemSchema,
   }),
   deleteNews: defineEndpoint({

@@ -14,7 +14,7 @@ function isSameValue(first: unknown, second: unknown): boolean {
 
 /** Applies only the edited fields of `draft` to `savedValues`, which may be newer than the draft. */
 export function rebaseDraft(
-  draft: Draft | undefined,
+  draft: Omit<Draft, 'idempotencyKey'> | undefined,
   savedValues: FieldValueMap,
 ): Required<Pick<Draft, 'values' | 'baseValues'>> {
   const values = { ...savedValues };

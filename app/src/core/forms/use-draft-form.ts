@@ -14,6 +14,8 @@ interface DraftFormOptions<Values extends FieldValues, Result> extends Omit<
 > {
   /** Names the draft's destination, such as `reply.42`. */
   draftKey: string;
+  /** Restores every field of a draft, for a new record whose `defaultValues` change over time. */
+  isCreating?: boolean;
   /** `baseValues` are the `defaultValues` that the edit started from. */
   sendValues(values: Values, idempotencyKey: string, baseValues: Partial<Values>): Promise<Result>;
   /** Called only if the form is still on screen. */
@@ -34,7 +36,12 @@ export function useDraftForm<Values extends FieldValues, Result>(
   const schema = options.schema as AnyObjectSchema;
   const storageKey = `draft.${options.draftKey}`;
   const [restoredDraft] = useState(() => storage.getItem(storageKey) as Draft | undefined);
-  const [initialState] = useState(() => rebaseDraft(restoredDraft, options.defaultValues));
+  const [initialState] = useState(() =>
+    rebaseDraft(
+      options.isCreating ? { values: restoredDraft?.values ?? {} } : restoredDraft,
+      options.defaultValues,
+    ),
+  );
   const baseValues = useRef(initialState.baseValues);
   const [hasDraft, setHasDraft] = useState(restoredDraft !== undefined);
   const isMounted = useRef(false);

@@ -37,6 +37,7 @@ export function NewsForm({ item }: { item?: EditableNewsItem }): ReactNode {
 
   const draftForm = useDraftForm({
     draftKey: `news.${item?.id ?? 'new'}`,
+    isCreating: !item,
     schema: newsFormSchema,
     defaultValues: {
       status: item?.status ?? 'draft',
@@ -46,14 +47,21 @@ export function NewsForm({ item }: { item?: EditableNewsItem }): ReactNode {
       url: item?.url ?? '',
       publishedAt: formatDateInput(item ? new Date(item.publishedAt) : new Date()),
     },
-    async sendValues({ publishedAt: dateInput, ...fields }, _idempotencyKey, baseValues) {
+    async sendValues({ status, publishedAt: dateInput, ...fields }, _idempotencyKey, baseValues) {
       // An unchanged date is not sent, so the item keeps its time of day.
       const publishedAt =
         dateInput === baseValues.publishedAt ? undefined : parseDateInput(dateInput)?.toISOString();
-      const patch = createPatch<typeof fields>(baseValues, fields);
+      const { expected, ...changes } = createPatch<typeof fields>(baseValues, fields);
       const savedItem = item
-        ? await callApi(newsEndpoints.updateNews, { ...patch, publishedAt, id: item.id })
-        : await callApi(newsEndpoints.createNews, { ...fields, publishedAt });
+        ? await callApi(newsEndpoints.updateNews, {
+            ...changes,
+            id: item.id,
+            status,
+            publishedAt,
+            // The buttons are labelled for the item's latest status, and not for the draft's.
+            expected: { ...expected, status: item.status },
+          })
+        : await callApi(newsEndpoints.createNews, { ...fields, status, publishedAt });
       invalidateLists();
       return savedItem;
     },
