@@ -21,7 +21,7 @@ import { ReplyCard } from './ReplyCard';
 import { ReplyComposer } from './ReplyComposer';
 import { useScrollToEnd } from './use-scroll-to-end';
 
-/** In a thread no longer than this, a linked reply is easy to find in its own place. */
+/** In a thread no longer than this, a linked reply is easy to find at its position. */
 const SHORT_THREAD_REPLY_COUNT = 3;
 
 interface ThreadScreenProps {

@@ -60,8 +60,8 @@ const STORED_DATA: Section = {
         {
           term: { ja: '通報', en: 'Reports' },
           description: {
-            ja: '通報した人、理由、メモと、通報された時点の文章の写しを保存し、運営だけが確認します。自動チェックで確認に回った文章も同様です。写しとメモは、元の投稿が削除されても残り、対応の完了から90日後に消去されます。ID、理由、日時と運営の対応の記録は、期限なく保存します。',
-            en: 'Moderators see the reporter, the reason, the note and a copy of the text as reported. Text that is flagged automatically is copied too. The copy and the note outlive the post, and are erased 90 days after the review ends. Ids, reasons, dates and the log of moderation are kept without a time limit.',
+            ja: '通報した人、理由、メモと、通報された時点の文章の写しを保存し、運営だけが確認します。自動チェックで確認に回った文章も同様です。写しとメモは、元の投稿が削除されても残り、対応の完了から90日後に消去されます。通報されたスポットから名前を外したときは、追加した人の記録も同じ期間だけ残ります。ID、理由、日時と運営の対応の記録は、期限なく保存します。',
+            en: 'Moderators see the reporter, the reason, the note and a copy of the text as reported. Text that is flagged automatically is copied too. The copy and the note outlive the post, and are erased 90 days after the review ends. If a reported spot stays without your name, the record that you added it is kept for the same time. Ids, reasons, dates and the log of moderation are kept without a time limit.',
           },
         },
         {
