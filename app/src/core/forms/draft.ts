@@ -1,4 +1,5 @@
 import type { FieldValueMap } from '@atobanashi/contract/core/patch';
+import { compareStructural } from 'mobx';
 
 export interface Draft {
   values: FieldValueMap;
@@ -6,10 +7,6 @@ export interface Draft {
   baseValues?: FieldValueMap;
   /** Kept until the draft is sent, so that sending it again after a lost response creates nothing new. */
   idempotencyKey: string;
-}
-
-function isSameValue(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** Applies only the edited fields of `draft` to `savedValues`, which may be newer than the draft. */
@@ -21,7 +18,10 @@ export function rebaseDraft(
   const baseValues = { ...savedValues };
   const draftBaseValues = draft?.baseValues ?? savedValues;
   for (const [name, value] of Object.entries(draft?.values ?? {})) {
-    if (isSameValue(value, draftBaseValues[name]) || isSameValue(value, savedValues[name]))
+    if (
+      compareStructural(value, draftBaseValues[name]) ||
+      compareStructural(value, savedValues[name])
+    )
       continue;
     values[name] = value;
     baseValues[name] = draftBaseValues[name];
