@@ -4,7 +4,7 @@ import { dropDatabase } from '../dev/databases';
 import { getConnectionOptions, withConnection } from '../src/core/database/connection';
 import { migrateDatabase } from '../src/core/database/migrate';
 import { MIGRATIONS_DIRECTORY } from '../src/paths';
-import { createTestDatabase, queryDatabase } from './support/test-database';
+import { createTestDatabase, hasBlockedQuery, queryDatabase } from './support/test-database';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 14;
 
@@ -63,11 +63,7 @@ test('the feed filters follow writes that commit during an upgrade', async () =>
       ${INSERT_POST}
     `);
     const migration = migrateDatabase(databaseUrl);
-    const blockedLocks =
-      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))';
-    await expect
-      .poll(async () => (await client.query(blockedLocks)).rowCount, { timeout: 30_000 })
-      .toBe(1);
+    await expect.poll(() => hasBlockedQuery(client), { timeout: 30_000 }).toBe(true);
     await client.query('COMMIT');
     await migration;
   });

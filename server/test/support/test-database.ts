@@ -24,6 +24,14 @@ export async function queryDatabase(databaseUrl: string, text: string, values?: 
   return result.rows;
 }
 
+/** Tests whether another session waits for a lock that `client` holds. */
+export async function hasBlockedQuery(client: pg.Client) {
+  const { rowCount } = await client.query(
+    'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
+  );
+  return rowCount !== 0;
+}
+
 /** The tables that hold nothing about members. */
 const RETAINED_TABLES = [
   'migrations',

@@ -2,7 +2,7 @@ import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { getConnectionOptions } from '../../../src/core/database/connection';
 import { purgeExpiredRowsJob } from '../../../src/features/auth/jobs';
-import { queryDatabase } from '../../support/test-database';
+import { hasBlockedQuery, queryDatabase } from '../../support/test-database';
 import { waitUntil } from './cluster-test';
 
 /** Blocks every query on `tableName`, which keeps a request or job in progress until the release. */
@@ -14,14 +14,8 @@ export async function lockTable(databaseUrl: string, tableName: string) {
   onTestFinished(() => client.end());
   await client.query(`BEGIN; LOCK TABLE ${tableName}`);
 
-  async function hasBlockedQuery() {
-    const { rowCount } = await client.query(
-      'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
-    );
-    return rowCount !== 0;
-  }
   return {
-    waitForBlockedQuery: () => waitUntil(hasBlockedQuery),
+    waitForBlockedQuery: () => waitUntil(() => hasBlockedQuery(client)),
     releaseLock: () => client.query('ROLLBACK'),
   };
 }
