@@ -29,7 +29,7 @@ test('a reply raises the badge live, and its row opens the post', async ({ app }
   await app.pressButton(UNREAD_LABEL, { badge: 1 });
   await app.getEntry(REPLY_BODY).click();
 
-  await expect(app.page).toHaveURL(new RegExp(`/app/experiences/${postId}\\b`));
+  await expect(app.page).toHaveURL(new RegExp(`/app/experiences/${postId}\\?replyId=\\d+$`));
 });
 
 test('a reply on a later page of its thread is shown beneath the post', async ({ app }) => {

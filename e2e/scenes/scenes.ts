@@ -291,6 +291,7 @@ const MODERATOR_SCENES: Scenes = {
     steps: [fillField('Name in English', 'Pastimes'), pressControl('Undo changes')],
   },
   'topic-list': { path: '/app/moderation/topics/:genre' },
+  'topic-new': { path: '/app/moderation/topics/:genre/edit' },
   'topic-edit': { path: '/app/moderation/topics/:genre/edit/:topic' },
 };
 
