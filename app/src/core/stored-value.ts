@@ -1,6 +1,6 @@
 import type { KeyValueStore, Unsubscribe } from '../platform/platform';
 
-/** Stored beside each value. A change to a stored shape raises it and migrates in `parseValue`. */
+/** Stored beside each value. An incompatible change of shape raises it and migrates in `parseValue`. */
 const FORMAT_VERSION = 1;
 
 function parseValue<Value>(json: string | null): Value | undefined {
